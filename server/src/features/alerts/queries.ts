@@ -1,0 +1,80 @@
+import type { Database, Transaction } from '../../database/pool.ts'
+import type { StoredReport, Watch } from '../../rules/types.ts'
+import { getGroupKey, getPlaceId } from '../../rules/reports.ts'
+import type { Alert } from './schemas.ts'
+import { REPORT_COLUMNS } from '../reports/queries.ts'
+import type { Static } from 'typebox'
+import { formatPolygon } from '../../database/geometry.ts'
+import { getPlacesOfReports } from '../places/queries.ts'
+import { listVisibleObjects } from '../reports/live-objects.ts'
+
+const MAX_ALERT_COUNT = 100
+
+export const listWatches = async (
+    database: Database,
+    deviceId: string,
+): Promise<Watch[]> => {
+    const { rows } = await database.query<{ watch: Watch }>(
+        `SELECT json_strip_nulls(json_build_object(
+                    'kind', kind, 'value', value, 'minIvPercent', min_iv_percent, 'area', points)) AS watch
+         FROM watches WHERE device_id = $1 ORDER BY list_index`,
+        [deviceId],
+    )
+    return rows.map(row => row.watch)
+}
+
+export const replaceWatches = async (
+    transaction: Transaction,
+    deviceId: string,
+    watches: Watch[],
+): Promise<void> => {
+    const rows = watches.map((watch, index) => ({
+        device_id: deviceId,
+        list_index: index,
+        kind: watch.kind,
+        value: watch.value,
+        min_iv_percent: watch.minIvPercent,
+        points: watch.area,
+        area: formatPolygon(watch.area),
+    }))
+    await transaction.query('DELETE FROM watches WHERE device_id = $1', [
+        deviceId,
+    ])
+    await transaction.query(
+        'INSERT INTO watches SELECT * FROM json_populate_recordset(NULL::watches, $1)',
+        [JSON.stringify(rows)],
+    )
+}
+
+/** Returns the newest alerts whose objects are still on the map. */
+export const listAlerts = async (
+    database: Database,
+    deviceId: string,
+    now: number,
+): Promise<Static<typeof Alert>[]> => {
+    const { rows: reports } = await database.query<
+        StoredReport & { alertId: string }
+    >(
+        `SELECT alert_id AS "alertId", ${REPORT_COLUMNS}
+         FROM (SELECT id AS alert_id, report_id, created_at FROM alerts WHERE device_id = $1) AS queued
+         JOIN reports ON reports.id = report_id
+         WHERE end_at > $2 AND NOT is_hidden ORDER BY created_at DESC LIMIT $3`,
+        [deviceId, new Date(now), MAX_ALERT_COUNT],
+    )
+    const visibleObjects = await listVisibleObjects(
+        database,
+        reports.map(getGroupKey),
+        deviceId,
+        now,
+    )
+    const placeById = await getPlacesOfReports(database, reports)
+    return reports.flatMap(report =>
+        visibleObjects
+            .filter(({ groupKey }) => groupKey === getGroupKey(report))
+            .map(({ object }) => ({
+                id: report.alertId,
+                object,
+                place: placeById.get(getPlaceId(report.input)),
+            })),
+    )
+}

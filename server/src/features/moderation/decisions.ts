@@ -1,0 +1,146 @@
+import {
+    type Decision,
+    assertBlockable,
+    assertDecidable,
+} from '../../rules/moderation.ts'
+import type { Device, StoredReport } from '../../rules/types.ts'
+import { type MapUpdate, getMapUpdate } from '../reports/live-objects.ts'
+import { REPORT_COLUMNS, getReport, queryReports } from '../reports/queries.ts'
+import { type Transaction, lockKeys } from '../../database/pool.ts'
+import { editPlace, lockPlace, removePlace } from '../places/write-places.ts'
+import { findLastEditorId, findPlace } from '../places/queries.ts'
+import { lockDeviceIfExists, markDeviceBlocked } from '../devices/queries.ts'
+import { ApiError } from '../../rules/errors.ts'
+import { dismissFlags } from '../flags/queries.ts'
+import { lockObjectReports } from '../reports/lock-object.ts'
+import { setReportsHidden } from './visibility.ts'
+
+export interface DecisionRequest {
+    /** A report or a suggested place. */
+    targetId: string
+    decision: Decision
+    moderator: Device
+    expectedRevision?: number
+}
+
+const decideReports = async (
+    transaction: Transaction,
+    reports: StoredReport[],
+    visibility: { isHidden: boolean },
+    now: number,
+): Promise<void> => {
+    const reportIds = reports.map(report => report.id)
+    await transaction.query(
+        'UPDATE reports SET queued_at = NULL, revision = revision + 1 WHERE id = ANY($1)',
+        [reportIds],
+    )
+    if (!visibility.isHidden) {
+        await dismissFlags(transaction, reportIds)
+    }
+    await setReportsHidden(transaction, reports, visibility, now)
+}
+
+/** Blocks the device and returns its unended reports, locked, for the caller to hide. */
+const blockDevice = async (
+    transaction: Transaction,
+    deviceId: string,
+    moderator: Device,
+    now: number,
+): Promise<StoredReport[]> => {
+    assertBlockable(deviceId, moderator)
+    await lockDeviceIfExists(transaction, deviceId)
+    const listReports = (): Promise<StoredReport[]> =>
+        queryReports(
+            transaction,
+            `SELECT ${REPORT_COLUMNS} FROM reports WHERE device_id = $1 AND end_at > $2`,
+            [deviceId, new Date(now)],
+        )
+    await lockKeys(
+        transaction,
+        (await listReports()).map(report => report.scopeKey),
+    )
+    await markDeviceBlocked(transaction, deviceId)
+    return listReports()
+}
+
+const decideReport = async (
+    transaction: Transaction,
+    { targetId, decision, moderator, expectedRevision }: DecisionRequest,
+    now: number,
+): Promise<MapUpdate> => {
+    const { deviceId } = await getReport(transaction, targetId)
+    const reporterReports =
+        decision === 'block-reporter'
+            ? await blockDevice(transaction, deviceId, moderator, now)
+            : []
+    const objectReports = await lockObjectReports(transaction, targetId)
+    assertDecidable(objectReports, decision, expectedRevision)
+    // Blocking leaves the other reporters of a merged spawn visible.
+    const targetedReports =
+        decision === 'block-reporter'
+            ? objectReports.filter(report => report.deviceId === deviceId)
+            : objectReports
+    const reports = [
+        ...new Map(
+            [...targetedReports, ...reporterReports].map(report => [
+                report.id,
+                report,
+            ]),
+        ).values(),
+    ]
+    await decideReports(
+        transaction,
+        reports,
+        { isHidden: decision !== 'keep' },
+        now,
+    )
+    return getMapUpdate(transaction, reports, moderator.id, now)
+}
+
+/** keep confirms the place; hide and block-reporter remove it. */
+const decidePlace = async (
+    transaction: Transaction,
+    { targetId, decision, moderator }: DecisionRequest,
+    now: number,
+): Promise<MapUpdate> => {
+    if (!(await lockPlace(transaction, targetId)).isUnconfirmed) {
+        throw new ApiError(
+            'already_handled',
+            `a moderator has already confirmed place ${targetId}`,
+        )
+    }
+    if (decision === 'keep') {
+        return {
+            staleIds: [],
+            objects: [],
+            places: [
+                await editPlace(transaction, moderator.id, targetId, {}, now),
+            ],
+        }
+    }
+    const suggesterId =
+        decision === 'block-reporter'
+            ? await findLastEditorId(transaction, targetId)
+            : null
+    const reports = suggesterId
+        ? await blockDevice(transaction, suggesterId, moderator, now)
+        : []
+    await decideReports(transaction, reports, { isHidden: true }, now)
+    await removePlace(transaction, targetId)
+    const mapUpdate = await getMapUpdate(
+        transaction,
+        reports,
+        moderator.id,
+        now,
+    )
+    return { ...mapUpdate, staleIds: [targetId, ...mapUpdate.staleIds] }
+}
+
+export const applyDecision = async (
+    transaction: Transaction,
+    request: DecisionRequest,
+    now: number,
+): Promise<MapUpdate> =>
+    (await findPlace(transaction, request.targetId))
+        ? decidePlace(transaction, request, now)
+        : decideReport(transaction, request, now)

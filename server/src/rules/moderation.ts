@@ -1,0 +1,123 @@
+import type { Device, ReportType, StoredReport } from './types.ts'
+import { ApiError } from './errors.ts'
+import { FLAG_COUNT_TO_HIDE } from './limits.ts'
+
+export type Decision = 'hide' | 'keep' | 'block-reporter'
+
+export interface Flag {
+    deviceId: string
+    isDismissed: boolean
+}
+
+const CONFIRMABLE_TYPES: ReportType[] = ['spawn', 'raid', 'quest', 'invasion']
+
+export const assertModerator = (device: Device): void => {
+    if (device.role !== 'moderator') {
+        throw new ApiError(
+            'forbidden',
+            'this route requires the moderator role',
+        )
+    }
+}
+
+const assertNotReporter = (
+    objectReports: StoredReport[],
+    device: Device,
+): void => {
+    if (objectReports.some(report => report.deviceId === device.id)) {
+        throw new ApiError(
+            'own_report',
+            'a device cannot flag or confirm its own report',
+        )
+    }
+}
+
+/** objectReports holds every report of the flagged object, and flags their existing flags. */
+export const assertFlaggable = (
+    objectReports: StoredReport[],
+    targetType: ReportType,
+    flags: Flag[],
+    device: Device,
+): void => {
+    const actualType = objectReports[0]!.input.type
+    if (actualType !== targetType) {
+        throw new ApiError(
+            'invalid_request',
+            `targetType is "${targetType}", but targetId refers to type "${actualType}"`,
+        )
+    }
+    assertNotReporter(objectReports, device)
+    if (flags.some(flag => flag.deviceId === device.id)) {
+        throw new ApiError(
+            'already_flagged',
+            'this device has already flagged targetId',
+        )
+    }
+}
+
+/** Whether a new flag from device hides an object that already has previousFlags. */
+export const isHiddenByFlag = (
+    previousFlags: Flag[],
+    device: Device,
+): boolean => {
+    const deviceIds = new Set(
+        previousFlags
+            .filter(flag => !flag.isDismissed)
+            .map(flag => flag.deviceId),
+    )
+    return (
+        device.role === 'moderator' || deviceIds.size + 1 >= FLAG_COUNT_TO_HIDE
+    )
+}
+
+export const assertConfirmable = (
+    objectReports: StoredReport[],
+    device: Device,
+): void => {
+    const { type } = objectReports[0]!.input
+    if (!CONFIRMABLE_TYPES.includes(type)) {
+        throw new ApiError(
+            'invalid_request',
+            `reportId must refer to one of ${CONFIRMABLE_TYPES.join(', ')}, received "${type}"`,
+        )
+    }
+    assertNotReporter(objectReports, device)
+}
+
+export const getRevision = (objectReports: StoredReport[]): number =>
+    Math.max(...objectReports.map(report => report.revision))
+
+/** Refuses a decision that would change nothing, or that was made from a stale queue entry. */
+export const assertDecidable = (
+    objectReports: StoredReport[],
+    decision: Decision,
+    expectedRevision: number | undefined,
+): void => {
+    const isStale =
+        expectedRevision !== undefined &&
+        expectedRevision !== getRevision(objectReports)
+    const isRedundant =
+        decision !== 'block-reporter' &&
+        objectReports.every(
+            report =>
+                !report.isQueued && report.isHidden === (decision === 'hide'),
+        )
+    if (isStale || isRedundant) {
+        throw new ApiError(
+            'already_handled',
+            `a moderator has already handled report ${objectReports[0]!.id}`,
+        )
+    }
+}
+
+export const assertBlockable = (
+    reporterId: string | null,
+    moderator: Device,
+): void => {
+    if (reporterId === moderator.id) {
+        throw new ApiError(
+            'own_report',
+            'a moderator cannot block their own device',
+        )
+    }
+}
