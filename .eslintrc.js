@@ -1,0 +1,96 @@
+/** Each layer of src/ may import only the layers after it. */
+const LAYERS = [
+    ['navigation'],
+    ['screens'],
+    ['organisms'],
+    ['molecules'],
+    ['atoms'],
+    ['hooks'],
+    ['context'],
+    ['store', 'services'],
+    ['utils', 'theme'],
+    ['domain'],
+]
+const STATEFUL_DIRECTORIES = ['hooks', 'context', 'store', 'services']
+
+const restrictImports = (directories, packages = []) => ({
+    'no-restricted-imports': [
+        'error',
+        {
+            paths: packages,
+            patterns: [
+                {
+                    group: ['dev', 'server', ...directories]
+                        .map(name => `./**/${name}/*`)
+                        .concat(
+                            ['dev', 'server', ...directories].map(
+                                name => `../**/${name}/*`,
+                            ),
+                        ),
+                },
+            ],
+        },
+    ],
+})
+
+const layerOverrides = LAYERS.flatMap((layer, index) =>
+    layer.map(directory => {
+        const isPropsOnly = directory === 'atoms' || directory === 'molecules'
+        return {
+            files: [`src/**/${directory}/**`],
+            rules: restrictImports(
+                [
+                    'native',
+                    ...LAYERS.slice(0, index).flat(),
+                    ...(isPropsOnly ? STATEFUL_DIRECTORIES : []),
+                ],
+                directory === 'domain' ? ['react', 'react-native'] : [],
+            ),
+        }
+    }),
+)
+
+module.exports = {
+    root: true,
+    extends: ['@react-native', 'prettier'],
+    ignorePatterns: ['/server', '/build', '/coverage', 'src/types/api.ts'],
+    rules: {
+        'sort-imports': ['error', { allowSeparatedGroups: true }],
+        'no-shadow': 'off',
+    },
+    overrides: [
+        {
+            files: ['*.ts', '*.tsx', '*.mts'],
+            parser: '@typescript-eslint/parser',
+            plugins: ['@typescript-eslint'],
+            rules: {
+                '@typescript-eslint/no-shadow': 'error',
+                '@typescript-eslint/no-unused-vars': [
+                    'error',
+                    { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+                ],
+            },
+        },
+        {
+            files: [
+                'App.tsx',
+                'src/**',
+                'dev/**',
+                'scripts/**',
+                'benchmarks/**',
+            ],
+            rules: {
+                '@typescript-eslint/explicit-function-return-type': [
+                    'error',
+                    { allowExpressions: true },
+                ],
+            },
+        },
+        {
+            files: ['App.tsx', 'src/types/**'],
+            rules: restrictImports(['native']),
+        },
+        { files: ['src/native/**'], rules: restrictImports([]) },
+        ...layerOverrides,
+    ],
+}
