@@ -1,0 +1,84 @@
+import { getPlaceId, isSameObject } from '../../server/src/rules/reports.ts'
+import {
+    getWatchTarget,
+    validateWatches,
+} from '../../server/src/rules/watches.ts'
+import type { MemoryStore } from './memory-store'
+import type { StoredReport } from '../../server/src/rules/types.ts'
+import { v4 as createUuid } from 'uuid'
+import { defineRoute } from './route'
+import { isInsideShape } from '../../src/domain/geometry'
+
+export const queueAlerts = (store: MemoryStore, report: StoredReport): void => {
+    const target = getWatchTarget(report.input)
+    const objectReports = store
+        .listGroupReports([report])
+        .filter(other => isSameObject(report, other))
+    for (const device of store.devices) {
+        const isWatching = device.watches.some(
+            ({ kind, value, minIvPercent = 0, area }) =>
+                kind === target?.kind &&
+                value === target.value &&
+                minIvPercent <= target.ivPercent &&
+                isInsideShape(report, { shape: 'polygon', points: area }),
+        )
+        const isInformed = objectReports.some(
+            other =>
+                other.deviceId === device.id ||
+                device.alerts.some(alert => alert.reportId === other.id),
+        )
+        if (isWatching && !isInformed)
+            device.alerts.unshift({ id: createUuid(), reportId: report.id })
+    }
+}
+
+export const deviceRoutes = [
+    defineRoute('get', '/me', ({ device: { id, role, trust } }) => ({
+        id,
+        role,
+        trust,
+    })),
+
+    defineRoute('delete', '/me', ({ store, device }) => {
+        store.devices = store.devices.filter(other => other !== device)
+        store.reports = store.reports.filter(
+            report => report.deviceId !== device.id,
+        )
+        store.flags = store.flags.filter(flag => flag.deviceId !== device.id)
+        store.confirmations = store.confirmations.filter(
+            confirmation => confirmation.deviceId !== device.id,
+        )
+        for (const report of store.reports.filter(stored => !stored.isHidden)) {
+            report.isQueued &&= store.flags.some(
+                flag => flag.reportId === report.id && !flag.isDismissed,
+            )
+        }
+    }),
+
+    defineRoute('put', '/me/push-token', ({ device, body }) => {
+        device.pushToken = body.pushToken
+    }),
+
+    defineRoute('get', '/watches', ({ device }) => ({
+        watches: device.watches,
+    })),
+
+    defineRoute('put', '/watches', ({ device, body }) => {
+        validateWatches(body.watches)
+        device.watches = body.watches
+        return body
+    }),
+
+    defineRoute('get', '/alerts', ({ store, device }) => ({
+        alerts: device.alerts.flatMap(({ id, reportId }) => {
+            const reports = store
+                .listLiveReports()
+                .filter(report => report.id === reportId)
+            return store.getMapUpdate(reports, device).objects.map(object => ({
+                id,
+                object,
+                place: store.findPlace(getPlaceId(object)),
+            }))
+        }),
+    })),
+]

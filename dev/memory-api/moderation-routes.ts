@@ -1,0 +1,191 @@
+import {
+    type Decision,
+    assertBlockable,
+    assertDecidable,
+    assertModerator,
+    getRevision,
+} from '../../server/src/rules/moderation.ts'
+import type { MapUpdate, MemoryDevice, MemoryStore } from './memory-store'
+import type { Place, StoredReport } from '../../server/src/rules/types.ts'
+import {
+    buildObjectFields,
+    mergeReports,
+} from '../../server/src/rules/live-objects.ts'
+import { editPlace, removePlace } from './place-routes'
+import { ApiError } from '../../server/src/rules/errors.ts'
+import { defineRoute } from './route'
+import { formatTime } from '../../server/src/rules/time.ts'
+import { getPlaceId } from '../../server/src/rules/reports.ts'
+
+const DECISIONS: Decision[] = ['hide', 'keep', 'block-reporter']
+
+const findSuggester = (
+    store: MemoryStore,
+    place: Place,
+): MemoryDevice | undefined =>
+    store.devices.find(device =>
+        device.submissions.some(({ id }) => id === place.id),
+    )
+
+const buildReportEntry = (
+    store: MemoryStore,
+    report: StoredReport,
+    viewer: MemoryDevice,
+): object => {
+    const objectReports = store.listObjectReports(report.id)
+    return {
+        kind: 'report',
+        id: report.id,
+        report: {
+            ...buildObjectFields(mergeReports(objectReports)),
+            reporterTrust: store.getDevice(report.deviceId).trust,
+            isOwn: report.deviceId === viewer.id,
+        },
+        place: store.findPlace(getPlaceId(report.input)),
+        isHidden: report.isHidden,
+        revision: getRevision(objectReports),
+        flags: store.flags
+            .filter(flag => flag.reportId === report.id && !flag.isDismissed)
+            .map(({ reason, createdAt }) => ({
+                reason,
+                createdAt: formatTime(createdAt),
+            })),
+    }
+}
+
+const buildPlaceEntry = (store: MemoryStore, place: Place): object => {
+    const suggester = findSuggester(store, place)
+    const suggestedAt =
+        suggester?.submissions.find(({ id }) => id === place.id)?.createdAt ??
+        store.getTime()
+    return {
+        kind: 'place',
+        id: place.id,
+        place,
+        suggestedAt: formatTime(suggestedAt),
+        reporterTrust: suggester?.trust,
+    }
+}
+
+const decideReports = (
+    store: MemoryStore,
+    reports: StoredReport[],
+    visibility: { isHidden: boolean },
+): void => {
+    for (const report of reports)
+        Object.assign(report, {
+            isQueued: false,
+            revision: report.revision + 1,
+        })
+    for (const flag of store.flags)
+        flag.isDismissed ||=
+            !visibility.isHidden &&
+            reports.some(({ id }) => id === flag.reportId)
+    store.setHidden(reports, visibility)
+}
+
+const blockDevice = (
+    store: MemoryStore,
+    device: MemoryDevice,
+    moderator: MemoryDevice,
+): StoredReport[] => {
+    assertBlockable(device.id, moderator)
+    device.isBlocked = true
+    return store.reports.filter(
+        report =>
+            report.deviceId === device.id && report.endAt > store.getTime(),
+    )
+}
+
+const decidePlace = (
+    store: MemoryStore,
+    place: Place,
+    decision: Decision,
+    moderator: MemoryDevice,
+): MapUpdate => {
+    if (!place.isUnconfirmed)
+        throw new ApiError(
+            'already_handled',
+            `a moderator has already confirmed place ${place.id}`,
+        )
+    if (decision === 'keep')
+        return {
+            staleIds: [],
+            objects: [],
+            places: [editPlace(store, place.id, {})],
+        }
+    const suggester =
+        decision === 'block-reporter' ? findSuggester(store, place) : undefined
+    const reports = suggester ? blockDevice(store, suggester, moderator) : []
+    decideReports(store, reports, { isHidden: true })
+    removePlace(store, place.id)
+    const mapUpdate = store.getMapUpdate(reports, moderator)
+    return { ...mapUpdate, staleIds: [place.id, ...mapUpdate.staleIds] }
+}
+
+export const moderationRoutes = [
+    /** Returns every entry in one page. */
+    defineRoute('get', '/moderation/queue', ({ store, device, query }) => {
+        assertModerator(device)
+        const isHiddenView = query.view === 'hidden'
+        const reports = store.reports
+            .filter(report =>
+                isHiddenView
+                    ? report.isHidden && !report.isQueued
+                    : report.isQueued,
+            )
+            .filter(
+                (report, index, listed) =>
+                    listed.findIndex(
+                        ({ mergeId }) => mergeId === report.mergeId,
+                    ) === index,
+            )
+        const places = store.places.filter(
+            place => place.isUnconfirmed && !isHiddenView,
+        )
+        return {
+            entries: [
+                ...reports.map(report =>
+                    buildReportEntry(store, report, device),
+                ),
+                ...places.map(place => buildPlaceEntry(store, place)),
+            ],
+        }
+    }),
+
+    ...DECISIONS.map(decision =>
+        defineRoute(
+            'post',
+            `/moderation/{id}/${decision}`,
+            ({ store, device, id, query }) => {
+                assertModerator(device)
+                const place = store.findPlace(id)
+                if (place)
+                    return {
+                        mapUpdate: decidePlace(store, place, decision, device),
+                    }
+                const target = store.getReport(id)
+                assertDecidable(
+                    store.listObjectReports(id),
+                    decision,
+                    query.revision,
+                )
+                const reports =
+                    decision === 'block-reporter'
+                        ? [
+                              ...new Set([
+                                  target,
+                                  ...blockDevice(
+                                      store,
+                                      store.getDevice(target.deviceId),
+                                      device,
+                                  ),
+                              ]),
+                          ]
+                        : store.listObjectReports(id)
+                decideReports(store, reports, { isHidden: decision !== 'keep' })
+                return { mapUpdate: store.getMapUpdate(reports, device) }
+            },
+        ),
+    ),
+]

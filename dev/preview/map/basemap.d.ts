@@ -1,0 +1,4 @@
+declare module 'virtual:basemap' {
+    const geoJsonText: string
+    export default geoJsonText
+}

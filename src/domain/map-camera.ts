@@ -1,0 +1,20 @@
+import type { MapCamera } from '../types/map'
+import type { Shape } from '../types/geometry'
+import { calculateBoundingCircle } from './geometry'
+
+export const STREET_ZOOM = 16
+const MAX_FIT_ZOOM = 18
+const EQUATOR_METERS_PER_POINT_AT_ZOOM_0 = 156_543.03
+
+export const calculateMetersPerPoint = (lat: number, zoom: number): number =>
+    (EQUATOR_METERS_PER_POINT_AT_ZOOM_0 * Math.cos((lat * Math.PI) / 180)) /
+    2 ** zoom
+
+/** Returns the camera at which shape fits a square of viewportSize points. */
+export const fitCamera = (shape: Shape, viewportSize: number): MapCamera => {
+    const { center, radiusM } = calculateBoundingCircle(shape)
+    const zoom = Math.log2(
+        (calculateMetersPerPoint(center.lat, 0) * viewportSize) / (2 * radiusM),
+    )
+    return { center, zoom: Math.min(MAX_FIT_ZOOM, zoom) }
+}

@@ -1,0 +1,7 @@
+/** The first element of every query key. Invalidating one reloads all of its queries. */
+export const QUERY_KEYS = {
+    profile: ['profile'],
+    ownReports: ['own-reports'],
+    places: ['places'],
+    moderationQueue: ['moderation-queue'],
+} as const

@@ -1,0 +1,3 @@
+declare module '@env' {
+    export const TALLGRASS_API_URL: string | undefined
+}

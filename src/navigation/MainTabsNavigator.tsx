@@ -1,0 +1,52 @@
+import {
+    type BottomTabBarProps,
+    createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs'
+import MapScreen from '../screens/map/MapScreen'
+import ObjectDetailSheet from '../components/organisms/detail/ObjectDetailSheet'
+import RadarScreen from '../screens/radar/RadarScreen'
+import React from 'react'
+import ReportScreen from '../screens/report/ReportScreen'
+import ScanAreasScreen from '../screens/areas/ScanAreasScreen'
+import TabBar from './TabBar'
+import type { TabParamList } from '../types/navigation'
+import { filtersSheetToggled } from '../store/slices/session-slice'
+import { useAppDispatch } from '../hooks/use-app-store'
+
+const Tabs = createBottomTabNavigator<TabParamList>()
+
+const renderTabBar = (props: BottomTabBarProps): React.ReactElement => (
+    <TabBar {...props} />
+)
+
+/** The Filters tab opens a sheet above the current tab and has no screen of its own. */
+const EmptyScreen: React.FC = () => null
+
+const MainTabsNavigator: React.FC = () => {
+    const dispatch = useAppDispatch()
+    return (
+        <>
+            <Tabs.Navigator
+                tabBar={renderTabBar}
+                screenOptions={{ headerShown: false }}>
+                <Tabs.Screen name="Map" component={MapScreen} />
+                <Tabs.Screen name="Radar" component={RadarScreen} />
+                <Tabs.Screen name="Report" component={ReportScreen} />
+                <Tabs.Screen
+                    name="Filters"
+                    component={EmptyScreen}
+                    listeners={{
+                        tabPress: event => {
+                            event.preventDefault()
+                            dispatch(filtersSheetToggled(true))
+                        },
+                    }}
+                />
+                <Tabs.Screen name="Areas" component={ScanAreasScreen} />
+            </Tabs.Navigator>
+            <ObjectDetailSheet />
+        </>
+    )
+}
+
+export default MainTabsNavigator

@@ -1,0 +1,39 @@
+import {
+    type EnhancedStore,
+    type Reducer,
+    combineReducers,
+    configureStore,
+} from '@reduxjs/toolkit'
+import { areasPersistence, areasSlice } from './slices/areas-slice'
+import { clockPersistence, clockSlice } from './slices/clock-slice'
+import { feedPersistence, feedSlice } from './slices/feed-slice'
+import { settingsPersistence, settingsSlice } from './slices/settings-slice'
+import { viewportPersistence, viewportSlice } from './slices/viewport-slice'
+import type { KeyValueStorage } from '../types/dependencies'
+import { persistSlice } from './persistence'
+import { sessionSlice } from './slices/session-slice'
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
+const createRootReducer = (storage: KeyValueStorage) =>
+    combineReducers({
+        areas: persistSlice(areasSlice, areasPersistence, storage),
+        clock: persistSlice(clockSlice, clockPersistence, storage),
+        feed: persistSlice(feedSlice, feedPersistence, storage),
+        session: sessionSlice.reducer,
+        settings: persistSlice(settingsSlice, settingsPersistence, storage),
+        viewport: persistSlice(viewportSlice, viewportPersistence, storage),
+    })
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>
+export type AppStore = EnhancedStore<RootState>
+
+export const createAppStore = (storage: KeyValueStorage): AppStore =>
+    configureStore({
+        reducer: createRootReducer(storage) as Reducer<RootState>,
+        // These development checks traverse every cached object on each action.
+        middleware: getDefaultMiddleware =>
+            getDefaultMiddleware({
+                immutableCheck: false,
+                serializableCheck: false,
+            }),
+    })
