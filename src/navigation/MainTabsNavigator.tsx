@@ -2,6 +2,8 @@ import {
     type BottomTabBarProps,
     createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs'
+import { useAppDispatch, useAppSelector } from '../hooks/use-app-store'
+import FiltersSheet from '../components/organisms/filters/FiltersSheet'
 import MapScreen from '../screens/map/MapScreen'
 import ObjectDetailSheet from '../components/organisms/detail/ObjectDetailSheet'
 import RadarScreen from '../screens/radar/RadarScreen'
@@ -11,7 +13,7 @@ import ScanAreasScreen from '../screens/areas/ScanAreasScreen'
 import TabBar from './TabBar'
 import type { TabParamList } from '../types/navigation'
 import { filtersSheetToggled } from '../store/slices/session-slice'
-import { useAppDispatch } from '../hooks/use-app-store'
+import { selectActiveFilterCount } from '../store/selectors/filter-selectors'
 
 const Tabs = createBottomTabNavigator<TabParamList>()
 
@@ -24,6 +26,7 @@ const EmptyScreen: React.FC = () => null
 
 const MainTabsNavigator: React.FC = () => {
     const dispatch = useAppDispatch()
+    const activeFilterCount = useAppSelector(selectActiveFilterCount)
     return (
         <>
             <Tabs.Navigator
@@ -35,6 +38,7 @@ const MainTabsNavigator: React.FC = () => {
                 <Tabs.Screen
                     name="Filters"
                     component={EmptyScreen}
+                    options={{ tabBarBadge: activeFilterCount || undefined }}
                     listeners={{
                         tabPress: event => {
                             event.preventDefault()
@@ -45,6 +49,7 @@ const MainTabsNavigator: React.FC = () => {
                 <Tabs.Screen name="Areas" component={ScanAreasScreen} />
             </Tabs.Navigator>
             <ObjectDetailSheet />
+            <FiltersSheet />
         </>
     )
 }

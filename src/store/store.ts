@@ -4,9 +4,13 @@ import {
     combineReducers,
     configureStore,
 } from '@reduxjs/toolkit'
+import { alertsPersistence, alertsSlice } from './slices/alerts-slice'
 import { areasPersistence, areasSlice } from './slices/areas-slice'
 import { clockPersistence, clockSlice } from './slices/clock-slice'
 import { feedPersistence, feedSlice } from './slices/feed-slice'
+import { filtersPersistence, filtersSlice } from './slices/filters-slice'
+import { layersPersistence, layersSlice } from './slices/layers-slice'
+import { routesPersistence, routesSlice } from './slices/routes-slice'
 import { settingsPersistence, settingsSlice } from './slices/settings-slice'
 import { viewportPersistence, viewportSlice } from './slices/viewport-slice'
 import type { KeyValueStorage } from '../types/dependencies'
@@ -16,9 +20,13 @@ import { sessionSlice } from './slices/session-slice'
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
 const createRootReducer = (storage: KeyValueStorage) =>
     combineReducers({
+        alerts: persistSlice(alertsSlice, alertsPersistence, storage),
         areas: persistSlice(areasSlice, areasPersistence, storage),
         clock: persistSlice(clockSlice, clockPersistence, storage),
         feed: persistSlice(feedSlice, feedPersistence, storage),
+        filters: persistSlice(filtersSlice, filtersPersistence, storage),
+        layers: persistSlice(layersSlice, layersPersistence, storage),
+        routes: persistSlice(routesSlice, routesPersistence, storage),
         session: sessionSlice.reducer,
         settings: persistSlice(settingsSlice, settingsPersistence, storage),
         viewport: persistSlice(viewportSlice, viewportPersistence, storage),

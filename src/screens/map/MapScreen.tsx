@@ -15,6 +15,7 @@ import ScanButton from '../../components/organisms/ScanButton'
 import type { TabScreenProps } from '../../types/navigation'
 import ThemedMap from '../../components/organisms/map/ThemedMap'
 import { cameraMoved } from '../../store/slices/viewport-slice'
+import { objectSelected } from '../../store/slices/session-slice'
 import { selectScanShape } from '../../store/selectors/scan-selectors'
 import { useInitialCamera } from '../../hooks/use-initial-camera'
 
@@ -60,7 +61,10 @@ const MapScreen: React.FC<TabScreenProps<'Map'>> = ({ navigation }) => {
                 }
                 onRegionChangeComplete={storeRegion}>
                 <PositionMarker />
-                <ObjectMarkers />
+                <ObjectMarkers
+                    onSelect={id => dispatch(objectSelected(id))}
+                    onZoom={camera => mapRef.current?.moveCamera(camera)}
+                />
             </ThemedMap>
             <SafeAreaView edges={['top']} style={styles.controls}>
                 <OfflineBanner />

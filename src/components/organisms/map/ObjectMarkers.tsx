@@ -1,21 +1,26 @@
+import type { MapCamera, MapRegion } from '../../../types/map'
 import { StyleSheet, View } from 'react-native'
 import {
     selectEvaluatedAt,
     selectReports,
 } from '../../../store/selectors/feed-selectors'
-import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
 import ObjectAvatar from '../../atoms/ObjectAvatar'
 import React from 'react'
 import { getReportAppearance } from '../../../theme/appearance'
 import { getReportTitle } from '../../../utils/describe-report'
-import { objectSelected } from '../../../store/slices/session-slice'
+import { useAppSelector } from '../../../hooks/use-app-store'
 import { useDependencies } from '../../../context/runtime-context'
 
 const SIZE = 44
 
-const ObjectMarkers: React.FC = () => {
+interface ObjectMarkersProps {
+    region?: MapRegion
+    onSelect: (objectId: string) => void
+    onZoom: (camera: MapCamera) => void
+}
+
+const ObjectMarkers: React.FC<ObjectMarkersProps> = ({ onSelect }) => {
     const { Marker } = useDependencies().map
-    const dispatch = useAppDispatch()
     const reports = useAppSelector(selectReports)
     const now = useAppSelector(selectEvaluatedAt)
     return reports
@@ -31,7 +36,7 @@ const ObjectMarkers: React.FC = () => {
                     height={SIZE}
                     appearanceKey={appearance.icon + appearance.color}
                     zIndex={1}
-                    onPress={() => dispatch(objectSelected(spawn.id))}>
+                    onPress={() => onSelect(spawn.id)}>
                     <View style={styles.marker}>
                         <ObjectAvatar
                             appearance={appearance}

@@ -1,0 +1,5 @@
+import type React from 'react'
+
+const ActiveFiltersBar: React.FC = () => null
+
+export default ActiveFiltersBar

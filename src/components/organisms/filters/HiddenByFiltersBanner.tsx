@@ -1,0 +1,5 @@
+import type React from 'react'
+
+const HiddenByFiltersBanner: React.FC = () => null
+
+export default HiddenByFiltersBanner

@@ -1,0 +1,5 @@
+import type React from 'react'
+
+const SavedRoutesLayer: React.FC = () => null
+
+export default SavedRoutesLayer
