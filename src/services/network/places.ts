@@ -1,4 +1,4 @@
-import type { Coordinate, Place } from '../../types/models'
+import type { Coordinate, Place, PlaceSuggestion } from '../../types/models'
 import type { AxiosInstance } from 'axios'
 
 export interface PlaceQuery extends Coordinate {
@@ -13,3 +13,9 @@ export const listPlaces = async (
     params: PlaceQuery,
 ): Promise<Place[]> =>
     (await api.get<{ places: Place[] }>('/places', { params })).data.places
+
+/** Repeating the call with the same input.id stores nothing new. */
+export const suggestPlace = async (
+    api: AxiosInstance,
+    input: PlaceSuggestion,
+): Promise<Place> => (await api.post<Place>('/place-suggestions', input)).data
