@@ -18,6 +18,7 @@ import { moderationRoutes } from './features/moderation/routes.ts'
 import { placeRoutes } from './features/places/routes.ts'
 import { registerDeviceIdentity } from './plugins/device-identity.ts'
 import { registerHttpPolicy } from './plugins/http-policy.ts'
+import { registerLoadShedding } from './plugins/load-shedding.ts'
 import { registerOpenApi } from './plugins/openapi.ts'
 import { registerValidation } from './plugins/validation.ts'
 import { reportRoutes } from './features/reports/routes.ts'
@@ -57,6 +58,7 @@ export const buildApp = async (
     registerErrorHandling(app)
     await registerOpenApi(app)
     await registerHttpPolicy(app, context)
+    registerLoadShedding(app, context)
 
     await app.register(healthRoutes, context)
     await app.register(deviceDeletionRoutes, context)
