@@ -1,5 +1,5 @@
+import { PERFECT_IVS, calculateCp } from '../../src/domain/combat-power'
 import type { BaseStats } from '../../src/types/species'
-import { calculateCp } from '../../src/domain/combat-power'
 
 /** Main-series base stats. */
 export type SourceStats = Record<
@@ -7,7 +7,6 @@ export type SourceStats = Record<
     number
 >
 
-const PERFECT_IVS = { ivAtk: 15, ivDef: 15, ivSta: 15 }
 const REDUCTION_CP_THRESHOLD = 4000
 const REDUCTION_FACTOR = 0.91
 

@@ -67,3 +67,20 @@ export const findSpecies = (
 export const getSpeciesName = (speciesId: number, form?: string): string =>
     (findSpecies(speciesId, form) ?? findSpecies(speciesId))?.name ??
     `#${speciesId}`
+
+/** Returns species, then everything that it can evolve into, earlier stages first. */
+export const listEvolutionLine = (species: Species): Species[] => {
+    const line = new Set([species])
+    // Iterating a Set also visits the members that are added during the iteration.
+    line.forEach(({ evolutionKeys }) =>
+        evolutionKeys
+            .flatMap(key => findSpeciesByKey(key) ?? [])
+            .forEach(evolution => line.add(evolution)),
+    )
+    return [...line]
+}
+
+export const hasOtherWildForms = ({ id, key }: Species): boolean =>
+    ALL_SPECIES.some(
+        other => other.id === id && other.key !== key && !other.isRaidOnly,
+    )

@@ -1,5 +1,47 @@
-import type React from 'react'
+import {
+    filterRemoved,
+    filtersReset,
+} from '../../../store/slices/filters-slice'
+import {
+    selectActiveFilters,
+    selectHiddenCount,
+} from '../../../store/selectors/filter-selectors'
+import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
+import AppText from '../../atoms/AppText'
+import PillButton from '../../atoms/PillButton'
+import React from 'react'
+import RemovableChip from '../../molecules/RemovableChip'
+import Stack from '../../atoms/Stack'
+import { formatNumber } from '../../../utils/format'
 
-const ActiveFiltersBar: React.FC = () => null
+const ActiveFiltersBar: React.FC = () => {
+    const dispatch = useAppDispatch()
+    const activeFilters = useAppSelector(selectActiveFilters)
+    const hiddenCount = useAppSelector(selectHiddenCount)
+    if (activeFilters.length === 0) return null
+    return (
+        <Stack isRow isWrapping role="group" aria-label="Active filters">
+            {activeFilters.map(({ field, label }) => (
+                <RemovableChip
+                    key={field}
+                    label={label}
+                    onRemove={() => dispatch(filterRemoved(field))}
+                />
+            ))}
+            <Stack isRow gap={0}>
+                {hiddenCount > 0 && (
+                    <AppText variant="secondary" color="textMuted">
+                        {formatNumber(hiddenCount)} hidden by filters
+                    </AppText>
+                )}
+                <PillButton
+                    variant="text"
+                    label="Reset"
+                    onPress={() => dispatch(filtersReset())}
+                />
+            </Stack>
+        </Stack>
+    )
+}
 
 export default ActiveFiltersBar
