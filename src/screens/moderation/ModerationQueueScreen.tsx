@@ -1,9 +1,11 @@
+import ModeratorGuard from '../../components/organisms/moderation/ModeratorGuard'
+import QueueBrowser from '../../components/organisms/moderation/QueueBrowser'
 import React from 'react'
-import type { RootScreenProps } from '../../types/navigation'
-import ScreenFrame from '../../components/molecules/ScreenFrame'
 
-const ModerationQueueScreen: React.FC<RootScreenProps<'ModerationQueue'>> = ({
-    navigation,
-}) => <ScreenFrame title="Moderation queue" onBack={navigation.goBack} />
+const ModerationQueueScreen: React.FC = () => (
+    <ModeratorGuard title="Moderation queue">
+        <QueueBrowser />
+    </ModeratorGuard>
+)
 
 export default ModerationQueueScreen

@@ -1,9 +1,11 @@
+import ModeratorGuard from '../../components/organisms/moderation/ModeratorGuard'
+import PlaceBrowser from '../../components/organisms/places/PlaceBrowser'
 import React from 'react'
-import type { RootScreenProps } from '../../types/navigation'
-import ScreenFrame from '../../components/molecules/ScreenFrame'
 
-const PlaceEditorScreen: React.FC<RootScreenProps<'PlaceEditor'>> = ({
-    navigation,
-}) => <ScreenFrame title="Place editor" onBack={navigation.goBack} />
+const PlaceEditorScreen: React.FC = () => (
+    <ModeratorGuard title="Place editor">
+        <PlaceBrowser />
+    </ModeratorGuard>
+)
 
 export default PlaceEditorScreen

@@ -1,9 +1,12 @@
+import ModeratorGuard from '../../components/organisms/moderation/ModeratorGuard'
+import PlaceForm from '../../components/organisms/places/PlaceForm'
 import React from 'react'
 import type { RootScreenProps } from '../../types/navigation'
-import ScreenFrame from '../../components/molecules/ScreenFrame'
 
-const PlaceFormScreen: React.FC<RootScreenProps<'PlaceForm'>> = ({
-    navigation,
-}) => <ScreenFrame title="Place" onBack={navigation.goBack} />
+const PlaceFormScreen: React.FC<RootScreenProps<'PlaceForm'>> = ({ route }) => (
+    <ModeratorGuard title="Place editor">
+        <PlaceForm {...route.params} />
+    </ModeratorGuard>
+)
 
 export default PlaceFormScreen

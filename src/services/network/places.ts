@@ -1,4 +1,11 @@
-import type { Coordinate, Place, PlaceSuggestion } from '../../types/models'
+import type {
+    Coordinate,
+    Place,
+    PlaceDetails,
+    PlaceInput,
+    PlacePatch,
+    PlaceSuggestion,
+} from '../../types/models'
 import type { AxiosInstance } from 'axios'
 
 export interface PlaceQuery extends Coordinate {
@@ -19,3 +26,27 @@ export const suggestPlace = async (
     api: AxiosInstance,
     input: PlaceSuggestion,
 ): Promise<Place> => (await api.post<Place>('/place-suggestions', input)).data
+
+export const getPlaceDetails = async (
+    api: AxiosInstance,
+    id: string,
+): Promise<PlaceDetails> => (await api.get<PlaceDetails>(`/places/${id}`)).data
+
+export const createPlace = async (
+    api: AxiosInstance,
+    input: PlaceInput,
+): Promise<Place> => (await api.post<Place>('/places', input)).data
+
+/** Also confirms a suggested place. */
+export const updatePlace = async (
+    api: AxiosInstance,
+    id: string,
+    patch: PlacePatch,
+): Promise<Place> => (await api.patch<Place>(`/places/${id}`, patch)).data
+
+export const deletePlace = async (
+    api: AxiosInstance,
+    id: string,
+): Promise<void> => {
+    await api.delete(`/places/${id}`)
+}

@@ -1,0 +1,43 @@
+import type { Coordinate, Place } from '../types/models'
+import { calculateDistanceM, wrapLongitude } from './geometry'
+import type { Bounds } from '../types/geometry'
+
+/** Lower case without accents, punctuation or spaces, in any script. */
+const normalizeName = (text: string): string =>
+    text
+        .normalize('NFD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f\p{P}\s]/gu, '')
+
+/** Matches every word of query in any order, and keeps the order of places. */
+export const searchPlaces = (places: Place[], query: string): Place[] => {
+    const words = query.split(/\s+/).map(normalizeName).filter(Boolean)
+    if (words.length === 0) return places
+    return places.filter(place => {
+        const name = normalizeName(place.name)
+        return words.every(word => name.includes(word))
+    })
+}
+
+export const sortPlacesByDistance = (
+    places: Place[],
+    origin: Coordinate,
+): Place[] =>
+    places
+        .map(place => ({ place, distanceM: calculateDistanceM(origin, place) }))
+        .sort((first, second) => first.distanceM - second.distanceM)
+        .map(({ place }) => place)
+
+export const listPlacesInBounds = (
+    places: Place[],
+    { west, south, east, north }: Bounds,
+): Place[] =>
+    places.filter(place => {
+        const lon = wrapLongitude(place.lon, (west + east) / 2)
+        return (
+            place.lat >= south &&
+            place.lat <= north &&
+            lon >= west &&
+            lon <= east
+        )
+    })

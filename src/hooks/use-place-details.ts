@@ -1,0 +1,14 @@
+import { type UseQueryResult, useQuery } from '@tanstack/react-query'
+import type { PlaceDetails } from '../types/models'
+import { getPlaceDetails } from '../services/network/places'
+import { useRuntime } from '../context/runtime-context'
+
+/** Never cached, because a moderator decides from it which reports to delete. */
+export const usePlaceDetails = (id: string): UseQueryResult<PlaceDetails> => {
+    const { api } = useRuntime()
+    return useQuery({
+        queryKey: ['place-details', id],
+        queryFn: () => getPlaceDetails(api, id),
+        gcTime: 0,
+    })
+}
