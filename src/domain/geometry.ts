@@ -3,7 +3,7 @@ import type { Coordinate } from '../types/models'
 
 const EARTH_RADIUS_M = 6_371_008.8
 const RADIANS_PER_DEGREE = Math.PI / 180
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
 export interface Offset {
     eastM: number
@@ -123,3 +123,11 @@ export const isInsideShape = (point: Coordinate, shape: Shape): boolean =>
     shape.shape === 'circle'
         ? calculateDistanceM(shape.center, point) <= shape.radiusM
         : isInsidePolygon(point, shape.points)
+
+export const isInsideBounds = (
+    { lat, lon }: Coordinate,
+    { west, south, east, north }: Bounds,
+): boolean =>
+    lat >= south &&
+    lat <= north &&
+    Math.abs(wrapLongitude(lon - (west + east) / 2)) <= (east - west) / 2

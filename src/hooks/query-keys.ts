@@ -3,5 +3,6 @@ export const QUERY_KEYS = {
     profile: ['profile'],
     ownReports: ['own-reports'],
     places: ['places'],
+    weather: ['weather'],
     moderationQueue: ['moderation-queue'],
 } as const

@@ -1,4 +1,5 @@
 import {
+    INVASION_ICONS,
     type IconName,
     PLACE_ICONS,
     REPORT_ICONS,
@@ -6,7 +7,12 @@ import {
     WEATHER_ICONS,
 } from './icons'
 import type { LiveReport, Place, PlaceKind, Team } from '../types/models'
-import { MARKER_COLORS, TEAM_COLORS, TYPE_COLORS } from './colors'
+import {
+    MARKER_COLORS,
+    TEAM_COLORS,
+    TYPE_COLORS,
+    WEATHER_COLORS,
+} from './colors'
 import { findSpecies } from '../domain/species'
 import { isEgg } from '../domain/feed'
 import { isLowTrust } from '../domain/trust'
@@ -77,13 +83,7 @@ const getTrustedAppearance = (
         case 'invasion':
             return buildSquare(
                 MARKER_COLORS.invasion,
-                (
-                    {
-                        grunt: REPORT_ICONS.invasion,
-                        leader: 'account-tie',
-                        boss: 'crown',
-                    } as const
-                )[report.kind],
+                INVASION_ICONS[report.kind],
             )
         case 'lure':
             return buildSquare(MARKER_COLORS.lure)
@@ -91,7 +91,7 @@ const getTrustedAppearance = (
             return buildSquare(TEAM_COLORS[report.team])
         case 'weather':
             return buildSquare(
-                MARKER_COLORS.weather,
+                WEATHER_COLORS[report.condition],
                 WEATHER_ICONS[report.condition],
             )
     }
@@ -108,3 +108,16 @@ export const getReportAppearance = (
         ? { ...appearance, color: MARKER_COLORS.lowTrust }
         : appearance
 }
+
+/** The appearance of a report, or of the place if there is no report. */
+export const getEntryAppearance = (
+    {
+        report,
+        place,
+        team,
+    }: { report?: LiveReport; place?: Place; team?: Team },
+    now: number,
+): Appearance =>
+    report
+        ? getReportAppearance(report, now, team)
+        : getPlaceAppearance(place!, team)

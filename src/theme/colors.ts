@@ -1,5 +1,5 @@
+import type { Team, WeatherCondition } from '../types/models'
 import type { CreatureType } from '../types/species'
-import type { Team } from '../types/models'
 
 export const DARK_COLORS = {
     background: '#1A1A1A',
@@ -50,7 +50,6 @@ export const MARKER_COLORS = {
     invasion: '#C9CBD1',
     portal: '#5FE0C4',
     powerSpot: '#F068D0',
-    weather: '#BFE3FF',
 }
 
 export const TEAM_COLORS: Record<Team, string> = {
@@ -58,6 +57,16 @@ export const TEAM_COLORS: Record<Team, string> = {
     blue: '#4D9DF0',
     red: '#FF6B6B',
     yellow: '#FFD84D',
+}
+
+export const WEATHER_COLORS: Record<WeatherCondition, string> = {
+    clear: '#FFC94D',
+    rain: '#5AA7F5',
+    partlyCloudy: '#E8D9A0',
+    cloudy: '#AEB6C2',
+    windy: '#6FD6B8',
+    snow: '#BFE9FF',
+    fog: '#B7A6D6',
 }
 
 export const TYPE_COLORS: Record<CreatureType, string> = {

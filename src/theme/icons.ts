@@ -1,4 +1,9 @@
-import type { PlaceKind, ReportType, WeatherCondition } from '../types/models'
+import type {
+    InvasionKind,
+    PlaceKind,
+    ReportType,
+    WeatherCondition,
+} from '../types/models'
 import type { CreatureType } from '../types/species'
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons'
 
@@ -33,6 +38,12 @@ export const REPORT_ICONS: Record<ReportType, IconName> = {
     lure: 'flower-tulip',
     gym: 'shield',
     weather: 'weather-partly-cloudy',
+}
+
+export const INVASION_ICONS: Record<InvasionKind, IconName> = {
+    grunt: REPORT_ICONS.invasion,
+    leader: 'account-tie',
+    boss: 'crown',
 }
 
 export const PLACE_ICONS: Record<PlaceKind, IconName> = {

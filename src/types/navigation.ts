@@ -1,7 +1,10 @@
+import type {
+    CompositeScreenProps,
+    NavigatorScreenParams,
+} from '@react-navigation/native'
 import type { Coordinate, OwnReport, Place, Raid, ReportType } from './models'
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { NavigatorScreenParams } from '@react-navigation/native'
 
 /** Prefills the Report tab. */
 export interface ReportParams {
@@ -39,7 +42,10 @@ export type RootParamList = {
 export type RootScreenProps<Name extends keyof RootParamList> =
     NativeStackScreenProps<RootParamList, Name>
 export type TabScreenProps<Name extends keyof TabParamList> =
-    BottomTabScreenProps<TabParamList, Name>
+    CompositeScreenProps<
+        BottomTabScreenProps<TabParamList, Name>,
+        NativeStackScreenProps<RootParamList>
+    >
 
 declare global {
     namespace ReactNavigation {

@@ -28,7 +28,7 @@ const ObjectAvatar: React.FC<ObjectAvatarProps> = ({
         ]}>
         <Icon
             name={icon}
-            size={Math.round(size * 0.55)}
+            size={Math.round(size * (size < 30 ? 0.62 : 0.55))}
             color={MARKER_COLORS.glyph}
         />
     </View>

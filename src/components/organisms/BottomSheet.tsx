@@ -5,6 +5,7 @@ import ActionSheet, {
 import { RADIUS, SCREEN_PADDING } from '../../theme/metrics'
 import React, { useEffect, useRef } from 'react'
 import { View, useWindowDimensions } from 'react-native'
+import AppText from '../atoms/AppText'
 import { ToastOutlet } from './ToastProvider'
 import { createThemedStyles } from '../../theme/themes'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -13,6 +14,7 @@ const MAX_HEIGHT_FRACTION = 0.82
 
 interface BottomSheetProps extends React.PropsWithChildren {
     label: string
+    title?: string
     /** Stay in place while children scroll. */
     header?: React.ReactNode
     footer?: React.ReactNode
@@ -22,6 +24,7 @@ interface BottomSheetProps extends React.PropsWithChildren {
 /** Opens when mounted. The parent unmounts it after onClose, or to close it at once. */
 const BottomSheet: React.FC<BottomSheetProps> = ({
     label,
+    title,
     header,
     footer,
     onClose,
@@ -51,6 +54,14 @@ const BottomSheet: React.FC<BottomSheetProps> = ({
                     styles.body,
                     { maxHeight: height * MAX_HEIGHT_FRACTION },
                 ]}>
+                {title && (
+                    <AppText
+                        variant="sheetTitle"
+                        role="heading"
+                        style={styles.header}>
+                        {title}
+                    </AppText>
+                )}
                 {header && <View style={styles.header}>{header}</View>}
                 <ScrollView
                     tabIndex={0}

@@ -1,24 +1,32 @@
+import {
+    selectIsScanningMapCenter,
+    selectScanShape,
+} from '../../store/selectors/scan-selectors'
 import { useIsScanning, useScan } from '../../hooks/use-scan'
 import PillButton from '../atoms/PillButton'
 import React from 'react'
+import { selectActiveArea } from '../../store/slices/areas-slice'
 import { selectIsOnline } from '../../store/slices/session-slice'
-import { selectScanShape } from '../../store/selectors/scan-selectors'
 import { useAppSelector } from '../../hooks/use-app-store'
 import { useScanCooldown } from '../../hooks/use-scan-cooldown'
 
-type ScanButtonProps = Partial<
-    Pick<React.ComponentProps<typeof PillButton>, 'label' | 'style'>
->
+type ScanButtonProps = Pick<
+    React.ComponentProps<typeof PillButton>,
+    'style'
+> & {
+    /** Replaces "Scan now" while a scan covers the Map's center. */
+    mapCenterLabel?: string
+}
 
-const ScanButton: React.FC<ScanButtonProps> = ({
-    label = 'Scan now',
-    style,
-}) => {
+const ScanButton: React.FC<ScanButtonProps> = ({ mapCenterLabel, style }) => {
     const startScan = useScan()
     const isScanning = useIsScanning()
     const cooldownSeconds = useScanCooldown()
     const canScan = useAppSelector(
         state => selectIsOnline(state) && selectScanShape(state) !== undefined,
+    )
+    const isAtMapCenter = useAppSelector(
+        state => !selectActiveArea(state) && selectIsScanningMapCenter(state),
     )
 
     if (isScanning)
@@ -42,7 +50,7 @@ const ScanButton: React.FC<ScanButtonProps> = ({
         )
     return (
         <PillButton
-            label={label}
+            label={(isAtMapCenter && mapCenterLabel) || 'Scan now'}
             icon="radar"
             isDisabled={!canScan}
             onPress={startScan}

@@ -1,117 +1,196 @@
-import type { MapHandle, MapRegion } from '../../types/map'
-import React, { useEffect, useRef } from 'react'
+import MapSheets, {
+    type MapSheet,
+} from '../../components/organisms/map/MapSheets'
+import React, { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import {
+    WEATHER_CELL_LEVEL,
+    getGridLevel,
+    listCellsInBounds,
+} from '../../domain/s2-cells'
+import {
+    objectSelected,
+    severalObjectsSelected,
+} from '../../store/slices/session-slice'
 import { useAppDispatch, useAppSelector } from '../../hooks/use-app-store'
-import type { Coordinate } from '../../types/models'
-import MapPromptCard from '../../components/molecules/MapPromptCard'
+import GridLayer from '../../components/organisms/map/GridLayer'
+import HiddenByFiltersBanner from '../../components/organisms/filters/HiddenByFiltersBanner'
+import Icon from '../../components/atoms/Icon'
+import LocateButton from '../../components/organisms/map/LocateButton'
+import MapPrompt from '../../components/organisms/map/MapPrompt'
+import MapScanPanel from '../../components/organisms/map/MapScanPanel'
+import MapTopBar from '../../components/organisms/map/MapTopBar'
+import NoticeBanner from '../../components/molecules/NoticeBanner'
 import ObjectMarkers from '../../components/organisms/map/ObjectMarkers'
-import OfflineBanner from '../../components/organisms/OfflineBanner'
-import PillButton from '../../components/atoms/PillButton'
 import PositionMarker from '../../components/organisms/map/PositionMarker'
+import RoundButton from '../../components/atoms/RoundButton'
 import { SCREEN_PADDING } from '../../theme/metrics'
-import { STREET_ZOOM } from '../../domain/map-camera'
-import { SafeAreaView } from 'react-native-safe-area-context'
-import ScanButton from '../../components/organisms/ScanButton'
+import SavedRoutesLayer from '../../components/organisms/routes/SavedRoutesLayer'
+import ScanNotices from '../../components/organisms/ScanNotices'
+import ShapeOverlay from '../../components/organisms/map/ShapeOverlay'
 import type { TabScreenProps } from '../../types/navigation'
 import ThemedMap from '../../components/organisms/map/ThemedMap'
-import { cameraMoved } from '../../store/slices/viewport-slice'
-import { objectSelected } from '../../store/slices/session-slice'
+import WeatherLayer from '../../components/organisms/map/WeatherLayer'
 import { selectScanShape } from '../../store/selectors/scan-selectors'
-import { useInitialCamera } from '../../hooks/use-initial-camera'
+import { useAppTheme } from '../../theme/themes'
+import { useIsMapEmpty } from '../../hooks/use-is-map-empty'
+import { useMapCamera } from '../../hooks/use-map-camera'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 const MapScreen: React.FC<TabScreenProps<'Map'>> = ({ navigation }) => {
     const dispatch = useAppDispatch()
-    const initialCamera = useInitialCamera()
-    const mapRef = useRef<MapHandle>(null)
-    const centerRef = useRef(initialCamera.center)
-    const focus = useAppSelector(
-        ({ session }) => session.mapFocus ?? session.position,
-    )
-    const hasScanShape = useAppSelector(
-        state => selectScanShape(state) !== undefined,
-    )
-    const isEmpty = useAppSelector(
-        ({ feed }) => feed.reports.length + feed.places.length === 0,
-    )
+    const insets = useSafeAreaInsets()
+    const { palette } = useAppTheme()
+    const {
+        mapRef,
+        initialCamera,
+        region,
+        handleRegionChange,
+        moveCamera,
+        centerOn,
+    } = useMapCamera()
+    const layers = useAppSelector(state => state.layers)
+    const scanShape = useAppSelector(selectScanShape)
+    const isEmpty = useIsMapEmpty(region)
+    const [sheet, setSheet] = useState<MapSheet>()
 
-    useEffect(() => {
-        if (focus)
-            mapRef.current?.moveCamera({ center: focus, zoom: STREET_ZOOM })
-    }, [focus])
-
-    const pickPoint = (center: Coordinate): void => {
-        dispatch(cameraMoved({ center, zoom: STREET_ZOOM }))
-        mapRef.current?.moveCamera({ center, zoom: STREET_ZOOM })
-    }
-
-    const storeRegion = (region: MapRegion): void => {
-        centerRef.current = region.center
-        if (hasScanShape) dispatch(cameraMoved(region))
-    }
+    const gridTokens = useMemo(
+        () =>
+            layers.grid && region
+                ? listCellsInBounds(region.bounds, getGridLevel(region.zoom))
+                : [],
+        [layers.grid, region],
+    )
+    const weatherTokens = useMemo(
+        () =>
+            layers.weather && region
+                ? listCellsInBounds(region.bounds, WEATHER_CELL_LEVEL)
+                : [],
+        [layers.weather, region],
+    )
+    const selectObject = useCallback(
+        (objectId: string) => dispatch(objectSelected(objectId)),
+        [dispatch],
+    )
+    const hasPrompt = !scanShape || isEmpty
 
     return (
-        <View style={styles.fill}>
+        <View style={styles.screen}>
             <ThemedMap
                 ref={mapRef}
                 accessibilityLabel="Map"
                 initialCamera={initialCamera}
-                onPress={hasScanShape ? undefined : pickPoint}
+                onPress={scanShape ? undefined : centerOn}
                 onLongPress={coordinate =>
                     navigation.navigate('Report', { coordinate })
                 }
-                onRegionChangeComplete={storeRegion}>
+                onRegionChangeComplete={handleRegionChange}>
+                {layers.weather && (
+                    <WeatherLayer
+                        tokens={weatherTokens ?? []}
+                        onSelect={selectObject}
+                    />
+                )}
+                <GridLayer tokens={gridTokens ?? []} />
+                {scanShape && (
+                    <ShapeOverlay
+                        shape={scanShape}
+                        color={palette.info}
+                        isDashed
+                    />
+                )}
+                {layers.routes && <SavedRoutesLayer />}
                 <PositionMarker />
                 <ObjectMarkers
-                    onSelect={id => dispatch(objectSelected(id))}
-                    onZoom={camera => mapRef.current?.moveCamera(camera)}
+                    region={region}
+                    onSelect={selectObject}
+                    onSelectSeveral={ids =>
+                        dispatch(severalObjectsSelected(ids))
+                    }
+                    onZoom={moveCamera}
                 />
             </ThemedMap>
-            <SafeAreaView edges={['top']} style={styles.controls}>
-                <OfflineBanner />
-                <View style={styles.spacer} />
-                {!hasScanShape && (
-                    <MapPromptCard
-                        icon="map-search-outline"
-                        title="Pick an area to explore"
-                        message="Move the map to where you play, then tap that spot.">
-                        <PillButton
-                            label="Use this spot"
-                            onPress={() => pickPoint(centerRef.current)}
-                            style={styles.fill}
-                        />
-                    </MapPromptCard>
+            {!scanShape && (
+                <View style={styles.crosshair}>
+                    <Icon name="crosshairs" size={36} color={palette.accent} />
+                </View>
+            )}
+            <View style={[styles.topControls, { top: insets.top + 12 }]}>
+                <MapTopBar onOpenMenu={() => setSheet('Menu')} />
+                <ScanNotices />
+                <HiddenByFiltersBanner />
+                {!(gridTokens && weatherTokens) && (
+                    <NoticeBanner
+                        icon="magnify-plus-outline"
+                        message={`Zoom in to see the ${gridTokens ? 'weather' : 'S2 grid'}`}
+                    />
                 )}
-                {hasScanShape && isEmpty && (
-                    <MapPromptCard
-                        icon="grass"
-                        title="Nothing reported here yet — scan or add a report.">
-                        <ScanButton style={styles.fill} />
-                        <PillButton
-                            label="Add a report"
-                            variant="outlined"
-                            onPress={() => navigation.navigate('Report')}
-                            style={styles.fill}
-                        />
-                    </MapPromptCard>
+            </View>
+            <View style={styles.bottomControls}>
+                <View
+                    style={[
+                        styles.sideButtons,
+                        !hasPrompt && styles.sideButtonsBesidePanel,
+                    ]}>
+                    <RoundButton
+                        icon="layers-outline"
+                        label="Layers"
+                        isFloating
+                        onPress={() => setSheet('Layers')}
+                    />
+                    <RoundButton
+                        icon="map-marker-path"
+                        label="Route planner"
+                        isFloating
+                        onPress={() => navigation.navigate('RoutePlanner')}
+                    />
+                    <LocateButton onLocate={centerOn} />
+                </View>
+                {hasPrompt ? (
+                    <MapPrompt
+                        kind={scanShape ? 'empty' : 'pickArea'}
+                        onPickCenter={() =>
+                            centerOn((region ?? initialCamera).center)
+                        }
+                    />
+                ) : (
+                    <MapScanPanel />
                 )}
-                {hasScanShape && !isEmpty && (
-                    <ScanButton style={styles.scanButton} />
-                )}
-            </SafeAreaView>
+            </View>
+            {sheet && <MapSheets sheet={sheet} onChange={setSheet} />}
         </View>
     )
 }
 
+/** Clears the map's attribution. */
+const BOTTOM_MARGIN = 28
+const SCAN_PANEL_HEIGHT = 84
+
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
-    spacer: { flex: 1, pointerEvents: 'none' },
-    controls: {
+    screen: { flex: 1 },
+    crosshair: {
         ...StyleSheet.absoluteFill,
-        padding: SCREEN_PADDING,
-        paddingBottom: 28,
+        alignItems: 'center',
+        justifyContent: 'center',
+        pointerEvents: 'none',
+    },
+    topControls: {
+        position: 'absolute',
+        left: SCREEN_PADDING,
+        right: SCREEN_PADDING,
+        gap: 8,
         pointerEvents: 'box-none',
     },
-    scanButton: { alignSelf: 'center', minWidth: 140 },
+    bottomControls: {
+        position: 'absolute',
+        left: SCREEN_PADDING,
+        right: SCREEN_PADDING,
+        bottom: BOTTOM_MARGIN,
+        gap: 10,
+        pointerEvents: 'box-none',
+    },
+    sideButtons: { alignSelf: 'flex-end', gap: 10, pointerEvents: 'box-none' },
+    sideButtonsBesidePanel: { marginBottom: -SCAN_PANEL_HEIGHT },
 })
 
 export default MapScreen

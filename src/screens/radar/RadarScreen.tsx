@@ -1,103 +1,133 @@
-import {
-    MAX_RADIUS_M,
-    MIN_RADIUS_M,
-    RADIUS_STEP_M,
-} from '../../domain/scan-limits'
-import {
-    formatClockTime,
-    formatDistance,
-    formatDuration,
-} from '../../utils/format'
-import { getReportSubtitle, getReportTitle } from '../../utils/describe-report'
-import { useAppDispatch, useAppSelector } from '../../hooks/use-app-store'
+import { RADIUS, SCREEN_PADDING } from '../../theme/metrics'
+import type {
+    RadarEntry,
+    RadarSection,
+    RadarSectionName,
+} from '../../domain/radar-sections'
+import React, { useMemo } from 'react'
+import { formatClockTime, formatNumber } from '../../utils/format'
+import ActiveFiltersBar from '../../components/organisms/filters/ActiveFiltersBar'
 import AppText from '../../components/atoms/AppText'
-import Card from '../../components/atoms/Card'
-import ClockText from '../../components/organisms/ClockText'
-import ListRow from '../../components/molecules/ListRow'
-import ObjectAvatar from '../../components/atoms/ObjectAvatar'
-import OfflineBanner from '../../components/organisms/OfflineBanner'
-import React from 'react'
-import ScanButton from '../../components/organisms/ScanButton'
+import { FlashList } from '@shopify/flash-list'
+import RadarControls from '../../components/organisms/radar/RadarControls'
+import RadarEmptyState from '../../components/organisms/radar/RadarEmptyState'
+import RadarRow from '../../components/organisms/radar/RadarRow'
+import ScanNotices from '../../components/organisms/ScanNotices'
 import ScreenFrame from '../../components/molecules/ScreenFrame'
-import SliderField from '../../components/molecules/SliderField'
-import StateMessage from '../../components/molecules/StateMessage'
+import Stack from '../../components/atoms/Stack'
 import TitledGroup from '../../components/molecules/TitledGroup'
-import { getReportAppearance } from '../../theme/appearance'
-import { objectSelected } from '../../store/slices/session-slice'
-import { settingsChanged } from '../../store/slices/settings-slice'
+import { View } from 'react-native'
+import { createThemedStyles } from '../../theme/themes'
+import { selectRadarSections } from '../../store/selectors/map-selectors'
+import { useAppSelector } from '../../hooks/use-app-store'
+
+const SECTION_TITLES: Record<RadarSectionName, string> = {
+    spawn: 'Spawns',
+    raid: 'Raids',
+    quest: 'Quests',
+    invasion: 'Invasions',
+    powerSpot: 'Power spots',
+}
+
+type ListItem = RadarSection | RadarEntry
+
+const isSection = (item: ListItem | undefined): item is RadarSection =>
+    item !== undefined && 'entries' in item
 
 const RadarScreen: React.FC = () => {
-    const dispatch = useAppDispatch()
-    const { radiusM, units } = useAppSelector(state => state.settings)
-    const { reports, lastScan, evaluatedAt } = useAppSelector(
-        state => state.feed,
+    const styles = useStyles()
+    const sections = useAppSelector(selectRadarSections)
+    const lastScanAt = useAppSelector(state => state.feed.lastScan?.at)
+    const items = useMemo(
+        () =>
+            sections.flatMap((section): ListItem[] => [
+                section,
+                ...section.entries,
+            ]),
+        [sections],
     )
-    const spawns = reports.filter(report => report.type === 'spawn')
+
+    const renderItem = ({
+        item,
+        index,
+    }: {
+        item: ListItem
+        index: number
+    }): React.ReactElement => {
+        if (isSection(item)) {
+            return (
+                <View style={styles.sectionHeader}>
+                    <TitledGroup
+                        title={SECTION_TITLES[item.name]}
+                        note={formatNumber(item.entries.length)}
+                    />
+                </View>
+            )
+        }
+        const isFirst = isSection(items[index - 1])
+        const isLast = index === items.length - 1 || isSection(items[index + 1])
+        return (
+            <View
+                style={[
+                    styles.row,
+                    isFirst && styles.firstRow,
+                    isLast && styles.lastRow,
+                ]}>
+                {!isFirst && <View style={styles.divider} />}
+                <RadarRow entry={item} />
+            </View>
+        )
+    }
+
     return (
         <ScreenFrame
             title="Radar"
+            isScrollable={false}
             headerAction={
                 <AppText variant="secondary" color="textMuted">
-                    {lastScan
-                        ? `Last scan ${formatClockTime(lastScan.at)}`
+                    {lastScanAt
+                        ? `Last scan ${formatClockTime(lastScanAt)}`
                         : 'No scan yet'}
                 </AppText>
             }>
-            <OfflineBanner />
-            <Card>
-                <SliderField
-                    label="Radius"
-                    valueText={formatDistance(radiusM, units)}
-                    value={radiusM}
-                    minimum={MIN_RADIUS_M}
-                    maximum={MAX_RADIUS_M}
-                    step={RADIUS_STEP_M}
-                    onChange={value =>
-                        dispatch(settingsChanged({ radiusM: value }))
-                    }
-                />
-                <ScanButton />
-            </Card>
-            {spawns.length === 0 ? (
-                <StateMessage
-                    icon="radar"
-                    title="Nothing reported here yet — scan or add a report."
-                />
-            ) : (
-                <TitledGroup title="Spawns" note={String(spawns.length)}>
-                    <Card isFlush>
-                        {spawns.map(spawn => (
-                            <ListRow
-                                key={spawn.id}
-                                title={getReportTitle(spawn, evaluatedAt)}
-                                subtitle={getReportSubtitle(spawn, undefined)}
-                                leading={
-                                    <ObjectAvatar
-                                        appearance={getReportAppearance(
-                                            spawn,
-                                            evaluatedAt,
-                                        )}
-                                    />
-                                }
-                                trailing={
-                                    <ClockText
-                                        variant="secondary"
-                                        color="textMuted"
-                                        format={now =>
-                                            `${formatDuration(Date.parse(spawn.endAt) - now)} left`
-                                        }
-                                    />
-                                }
-                                onPress={() =>
-                                    dispatch(objectSelected(spawn.id))
-                                }
-                            />
-                        ))}
-                    </Card>
-                </TitledGroup>
-            )}
+            <FlashList
+                data={items}
+                renderItem={renderItem}
+                keyExtractor={item => (isSection(item) ? item.name : item.id)}
+                getItemType={item => (isSection(item) ? 'section' : 'entry')}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={
+                    <Stack gap={12}>
+                        <ScanNotices />
+                        <RadarControls />
+                        <ActiveFiltersBar />
+                    </Stack>
+                }
+                ListEmptyComponent={RadarEmptyState}
+            />
         </ScreenFrame>
     )
 }
+
+const useStyles = createThemedStyles(palette => ({
+    list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
+    sectionHeader: { paddingTop: 16, paddingBottom: 8 },
+    row: { backgroundColor: palette.surface },
+    firstRow: {
+        borderTopLeftRadius: RADIUS.card,
+        borderTopRightRadius: RADIUS.card,
+    },
+    lastRow: {
+        borderBottomLeftRadius: RADIUS.card,
+        borderBottomRightRadius: RADIUS.card,
+    },
+    divider: {
+        height: 1,
+        marginLeft: 68,
+        marginRight: 12,
+        backgroundColor: palette.surfaceRaised,
+    },
+}))
 
 export default RadarScreen

@@ -1,5 +1,5 @@
+import type { ConfirmationInput, Coordinate } from '../../types/models'
 import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
-import type { Coordinate } from '../../types/models'
 import type { PermissionStatus } from '../../types/dependencies'
 
 interface SessionState {
@@ -12,9 +12,13 @@ interface SessionState {
     isPannedAway: boolean
     /** The report or place whose detail sheet is open. */
     selectedObjectId?: string
+    /** Objects at one point, which the detail sheet lists until one is selected. */
+    candidateObjectIds?: string[]
     /** The point that the Map moves to. Each request is a new object. */
     mapFocus?: Coordinate
     isFiltersSheetOpen: boolean
+    /** The player's "Still here" (true) or "Gone" (false) answers by report id. */
+    answers: Record<string, boolean | undefined>
 }
 
 const initialState: SessionState = {
@@ -22,6 +26,7 @@ const initialState: SessionState = {
     isLocationUnavailable: false,
     isPannedAway: false,
     isFiltersSheetOpen: false,
+    answers: {},
 }
 
 /** State that lasts for one launch and is not stored. */
@@ -65,12 +70,25 @@ export const sessionSlice = createSlice({
             { payload: objectId }: PayloadAction<string | undefined>,
         ) => {
             state.selectedObjectId = objectId
+            state.candidateObjectIds = undefined
+        },
+        severalObjectsSelected: (
+            state,
+            { payload: objectIds }: PayloadAction<string[]>,
+        ) => {
+            state.candidateObjectIds = objectIds
         },
         mapFocusRequested: (
             state,
             { payload: { lat, lon } }: PayloadAction<Coordinate>,
         ) => {
             state.mapFocus = { lat, lon }
+        },
+        confirmationSent: (
+            state,
+            { payload }: PayloadAction<ConfirmationInput>,
+        ) => {
+            state.answers[payload.reportId] = payload.isPresent
         },
         filtersSheetToggled: (
             state,
@@ -92,7 +110,9 @@ export const {
     positionLost,
     pannedAwayChanged,
     objectSelected,
+    severalObjectsSelected,
     mapFocusRequested,
     filtersSheetToggled,
+    confirmationSent,
 } = sessionSlice.actions
 export const { selectIsOnline, selectPosition } = sessionSlice.selectors

@@ -1,38 +1,43 @@
 import { StyleSheet, View } from 'react-native'
-import { formatClockTime, formatDuration } from '../../../utils/format'
+import {
+    formatCountdown,
+    getCountdown,
+    isEstimate,
+} from '../../../utils/describe-timer'
 import AppText from '../../atoms/AppText'
 import ClockText from '../ClockText'
+import type { LiveReport } from '../../../types/models'
 import React from 'react'
+import { formatClockTime } from '../../../utils/format'
 
 interface DetailCountdownProps {
-    targetTime: string
-    /** Precedes the clock time, such as "until". */
-    caption: string
-    isEstimate?: boolean
+    report: LiveReport
 }
 
-const DetailCountdown: React.FC<DetailCountdownProps> = ({
-    targetTime,
-    caption,
-    isEstimate,
-}) => (
-    <View style={styles.countdown}>
-        <ClockText
-            variant="value"
-            color="accent"
-            role="timer"
-            format={now =>
-                (isEstimate ? '~' : '') +
-                formatDuration(Date.parse(targetTime) - now)
-            }
-        />
-        <AppText variant="secondary" color="textMuted">
-            {isEstimate
-                ? 'estimate'
-                : `${caption} ${formatClockTime(targetTime)}`}
-        </AppText>
-    </View>
-)
+const formatCaption = (report: LiveReport, now: number): string => {
+    if (isEstimate(report)) return 'estimate'
+    if (report.type === 'quest') return 'until midnight'
+    const { verb, time } = getCountdown(report, now)
+    return `${verb} ${formatClockTime(time)}`
+}
+
+/** A gym state has no timer that matters to a player; its age is in the trust line. */
+const DetailCountdown: React.FC<DetailCountdownProps> = ({ report }) =>
+    report.type === 'gym' ? null : (
+        <View style={styles.countdown}>
+            <ClockText
+                variant="value"
+                color="accent"
+                role="timer"
+                format={now => formatCountdown(report, now)}
+            />
+            <ClockText
+                variant="secondary"
+                color="textMuted"
+                format={now => formatCaption(report, now)}
+            />
+        </View>
+    )
 
 const styles = StyleSheet.create({ countdown: { alignItems: 'flex-end' } })
 

@@ -9,13 +9,17 @@ import { calculateDistanceM } from '../../../domain/geometry'
 import { selectOrigin } from '../../../store/selectors/scan-selectors'
 import { selectUnits } from '../../../store/slices/settings-slice'
 import { useAppSelector } from '../../../hooks/use-app-store'
+import { useWindowDimensions } from 'react-native'
+
+const NARROW_WIDTH = 360
+const LONG_TITLE_LENGTH = 14
 
 interface DetailHeaderProps {
     appearance: Appearance
     title: string
-    /** Precedes the distance and walking time. */
     description?: string
-    coordinate: Coordinate
+    /** Adds the distance and walking time. */
+    coordinate?: Coordinate
     trailing?: React.ReactNode
 }
 
@@ -28,24 +32,37 @@ const DetailHeader: React.FC<DetailHeaderProps> = ({
 }) => {
     const origin = useAppSelector(selectOrigin)
     const units = useAppSelector(selectUnits)
-    const distanceM = origin && calculateDistanceM(origin, coordinate)
+    const isNarrow = useWindowDimensions().width < NARROW_WIDTH
+    const distanceM =
+        origin && coordinate && calculateDistanceM(origin, coordinate)
+    const lines = [
+        description,
+        distanceM !== undefined &&
+            joinParts(formatDistance(distanceM, units), formatWalk(distanceM)),
+    ]
     return (
         <Stack isRow gap={12}>
-            <ObjectAvatar appearance={appearance} size={56} />
+            <ObjectAvatar appearance={appearance} size={isNarrow ? 44 : 58} />
             <Stack gap={0} isFlexible>
-                <AppText variant="sheetTitle" role="heading" numberOfLines={3}>
+                <AppText
+                    variant={
+                        isNarrow || title.length > LONG_TITLE_LENGTH
+                            ? 'value'
+                            : 'sheetTitle'
+                    }
+                    role="heading"
+                    numberOfLines={3}>
                     {title}
                 </AppText>
-                <AppText variant="secondary" color="textMuted">
-                    {joinParts(
-                        description,
-                        distanceM !== undefined &&
-                            joinParts(
-                                formatDistance(distanceM, units),
-                                formatWalk(distanceM),
-                            ),
-                    )}
-                </AppText>
+                {lines.filter(Boolean).map((line, index) => (
+                    <AppText
+                        key={index}
+                        variant="secondary"
+                        color="textMuted"
+                        numberOfLines={2}>
+                        {line}
+                    </AppText>
+                ))}
             </Stack>
             {trailing}
         </Stack>

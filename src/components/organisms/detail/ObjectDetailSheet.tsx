@@ -1,51 +1,65 @@
-import { formatTypes, getReportTitle } from '../../../utils/describe-report'
-import {
-    selectEvaluatedAt,
-    selectReports,
-} from '../../../store/selectors/feed-selectors'
 import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
 import BottomSheet from '../BottomSheet'
-import DetailCountdown from './DetailCountdown'
-import DetailHeader from './DetailHeader'
+import CandidateList from './CandidateList'
+import PillButton from '../../atoms/PillButton'
 import React from 'react'
-import SpawnDetails from './SpawnDetails'
-import { findSpecies } from '../../../domain/species'
-import { getReportAppearance } from '../../../theme/appearance'
+import SelectionActions from './SelectionActions'
+import SelectionBody from './SelectionBody'
+import SelectionHeader from './SelectionHeader'
+import StateMessage from '../../molecules/StateMessage'
 import { objectSelected } from '../../../store/slices/session-slice'
+import { selectSelection } from '../../../store/selectors/selection-selectors'
 
-/** Shows the object that session.selectedObjectId names. */
+/** Shows the selected object, a list of the objects at one point, or that the object has ended. */
 const ObjectDetailSheet: React.FC = () => {
     const dispatch = useAppDispatch()
-    const now = useAppSelector(selectEvaluatedAt)
-    const spawn = useAppSelector(state =>
-        selectReports(state).find(
-            ({ id }) => id === state.session.selectedObjectId,
-        ),
+    const hasSelectedId = useAppSelector(
+        state => state.session.selectedObjectId !== undefined,
     )
-    if (spawn?.type !== 'spawn') return null
-    const species = findSpecies(spawn.speciesId, spawn.form)
-    return (
+    const candidateIds = useAppSelector(
+        state => state.session.candidateObjectIds,
+    )
+    const selection = useAppSelector(selectSelection)
+
+    const closeSheet = (): void => {
+        dispatch(objectSelected(undefined))
+    }
+
+    if (candidateIds) {
+        return (
+            <BottomSheet
+                label="Details"
+                title="At this spot"
+                onClose={closeSheet}>
+                <CandidateList objectIds={candidateIds} />
+            </BottomSheet>
+        )
+    }
+    if (selection) {
+        return (
+            <BottomSheet
+                label="Details"
+                header={<SelectionHeader {...selection} />}
+                footer={
+                    <SelectionActions {...selection} onClose={closeSheet} />
+                }
+                onClose={closeSheet}>
+                <SelectionBody {...selection} />
+            </BottomSheet>
+        )
+    }
+    return hasSelectedId ? (
         <BottomSheet
             label="Details"
-            onClose={() => dispatch(objectSelected(undefined))}
-            header={
-                <DetailHeader
-                    appearance={getReportAppearance(spawn, now)}
-                    title={getReportTitle(spawn, now)}
-                    description={species && formatTypes(species)}
-                    coordinate={spawn}
-                    trailing={
-                        <DetailCountdown
-                            targetTime={spawn.despawnAt}
-                            caption="until"
-                            isEstimate={spawn.isDespawnEstimated}
-                        />
-                    }
-                />
-            }>
-            <SpawnDetails spawn={spawn} />
+            footer={<PillButton label="Close" onPress={closeSheet} />}
+            onClose={closeSheet}>
+            <StateMessage
+                icon="timer-sand-complete"
+                title="This has ended"
+                message="Its time ran out, or the report was removed."
+            />
         </BottomSheet>
-    )
+    ) : null
 }
 
 export default ObjectDetailSheet

@@ -1,0 +1,129 @@
+import {
+    MAX_RADIUS_M,
+    MIN_RADIUS_M,
+    RADIUS_STEP_M,
+} from '../../../domain/scan-limits'
+import RadarScope, { type Blip } from '../../molecules/RadarScope'
+import React, { useMemo } from 'react'
+import {
+    calculateBoundingCircle,
+    calculateOffset,
+} from '../../../domain/geometry'
+import {
+    mapFocusRequested,
+    selectPosition,
+} from '../../../store/slices/session-slice'
+import {
+    selectUnits,
+    settingsChanged,
+} from '../../../store/slices/settings-slice'
+import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
+import AppText from '../../atoms/AppText'
+import Card from '../../atoms/Card'
+import NoticeBanner from '../../molecules/NoticeBanner'
+import type { RadarSection } from '../../../domain/radar-sections'
+import ScanButton from '../ScanButton'
+import type { Shape } from '../../../types/geometry'
+import SliderField from '../../molecules/SliderField'
+import Stack from '../../atoms/Stack'
+import { formatDistance } from '../../../utils/format'
+import { getEntryAppearance } from '../../../theme/appearance'
+import { selectActiveArea } from '../../../store/slices/areas-slice'
+import { selectEvaluatedAt } from '../../../store/selectors/feed-selectors'
+import { selectRadarSections } from '../../../store/selectors/map-selectors'
+import { selectScanShape } from '../../../store/selectors/scan-selectors'
+import { useIsScanning } from '../../../hooks/use-scan'
+import { useWindowDimensions } from 'react-native'
+
+const MAX_BLIPS_PER_SECTION = 20
+const MAX_SCOPE_SIZE = 116
+
+const buildBlips = (
+    sections: RadarSection[],
+    shape: Shape,
+    now: number,
+): Blip[] => {
+    const { center, radiusM } = calculateBoundingCircle(shape)
+    return sections
+        .flatMap(section => section.entries.slice(0, MAX_BLIPS_PER_SECTION))
+        .map(entry => {
+            const { eastM, northM } = calculateOffset(center, entry)
+            return {
+                id: entry.id,
+                x: eastM / radiusM,
+                y: -northM / radiusM,
+                color: getEntryAppearance(entry, now).color,
+            }
+        })
+        .filter(({ x, y }) => Math.hypot(x, y) <= 1)
+}
+
+const RadarControls: React.FC = () => {
+    const dispatch = useAppDispatch()
+    const { width } = useWindowDimensions()
+    const sections = useAppSelector(selectRadarSections)
+    const shape = useAppSelector(selectScanShape)
+    const activeArea = useAppSelector(selectActiveArea)
+    const position = useAppSelector(selectPosition)
+    const isPannedAway = useAppSelector(state => state.session.isPannedAway)
+    const radiusM = useAppSelector(state => state.settings.radiusM)
+    const units = useAppSelector(selectUnits)
+    const now = useAppSelector(selectEvaluatedAt)
+    const blips = useMemo(
+        () => (shape ? buildBlips(sections, shape, now) : []),
+        [sections, shape, now],
+    )
+
+    return (
+        <>
+            <Card>
+                <Stack isRow gap={14}>
+                    <RadarScope
+                        size={Math.min(MAX_SCOPE_SIZE, width * 0.29)}
+                        blips={blips}
+                        isScanning={useIsScanning()}
+                    />
+                    <Stack isFlexible>
+                        {activeArea ? (
+                            <Stack gap={0}>
+                                <AppText variant="secondary" color="textMuted">
+                                    Active area
+                                </AppText>
+                                <AppText variant="strong" numberOfLines={2}>
+                                    {activeArea.name}
+                                </AppText>
+                            </Stack>
+                        ) : (
+                            <SliderField
+                                label="Radius"
+                                valueText={formatDistance(radiusM, units)}
+                                value={radiusM}
+                                minimum={MIN_RADIUS_M}
+                                maximum={MAX_RADIUS_M}
+                                step={RADIUS_STEP_M}
+                                onChange={value =>
+                                    dispatch(
+                                        settingsChanged({ radiusM: value }),
+                                    )
+                                }
+                            />
+                        )}
+                        <ScanButton />
+                    </Stack>
+                </Stack>
+            </Card>
+            {!activeArea && position && isPannedAway && (
+                <NoticeBanner
+                    icon="map-marker-radius-outline"
+                    message="Scans cover the map’s center."
+                    action={{
+                        label: 'Around me',
+                        onPress: () => dispatch(mapFocusRequested(position)),
+                    }}
+                />
+            )}
+        </>
+    )
+}
+
+export default RadarControls

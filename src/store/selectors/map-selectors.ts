@@ -1,0 +1,77 @@
+import { WEATHER_CELL_LEVEL, getCellToken } from '../../domain/s2-cells'
+import { buildMapItems, groupReportsByPlace } from '../../domain/map-items'
+import { calculateBoundingCircle, isInsideShape } from '../../domain/geometry'
+import { selectFeed, selectReports } from './feed-selectors'
+import { selectOrigin, selectScanShape } from './scan-selectors'
+import type { RootState } from '../store'
+import { buildClusterIndexes } from '../../domain/clustering'
+import { buildRadarSections } from '../../domain/radar-sections'
+import { createSelector } from '@reduxjs/toolkit'
+import { selectFilteredFeed } from './filter-selectors'
+
+/** The items that pass the filters. */
+export const selectMapItems = createSelector(
+    [selectFilteredFeed],
+    buildMapItems,
+)
+
+export const selectClusterIndexes = createSelector(
+    [selectMapItems],
+    buildClusterIndexes,
+)
+
+export const selectReportsByPlaceId = createSelector(
+    [selectReports],
+    groupReportsByPlace,
+)
+
+export const selectWeather = createSelector([selectReports], reports =>
+    reports.filter(report => report.type === 'weather'),
+)
+
+/** The weather at the center of the next scan. */
+export const selectLocalWeather = createSelector(
+    [selectWeather, selectScanShape],
+    (weather, shape) => {
+        if (!shape || weather.length === 0) return undefined
+        const token = getCellToken(
+            calculateBoundingCircle(shape).center,
+            WEATHER_CELL_LEVEL,
+        )
+        return weather.find(report => report.s2L10 === token)
+    },
+)
+
+/** The items that the last scan covered, and the player's own. */
+const selectScannedItems = createSelector(
+    [selectMapItems, (state: RootState) => state.feed.lastScan?.shape],
+    (items, shape) =>
+        items.filter(
+            item =>
+                !shape ||
+                item.reports.some(report => report.isOwn) ||
+                isInsideShape(item, shape),
+        ),
+)
+
+export const selectRadarSections = createSelector(
+    [selectScannedItems, selectOrigin],
+    (items, origin) => (origin ? buildRadarSections(items, origin) : []),
+)
+
+export const selectLiveCount = createSelector([selectScannedItems], items =>
+    items.reduce(
+        (count, item) =>
+            count + item.reports.filter(report => report.type !== 'gym').length,
+        0,
+    ),
+)
+
+/** Every cached object with a marker, whether or not it passes the filters. */
+export const selectUnfilteredObjects = createSelector(
+    [selectFeed],
+    ({ places, reports }) => [
+        ...places,
+        ...reports.filter(report => report.type !== 'weather'),
+    ],
+)
