@@ -46,8 +46,8 @@ export const getErrorResponse = (error: unknown): ErrorResponse | undefined => {
 export const isRetryable = (error: unknown): boolean =>
     isAxiosError(error) && (error.response?.status ?? 500) >= 500
 
-/** Returns the text that a player sees for a failed request. */
-export const describeError = (error: unknown): string => {
+/** Returns the text that a player sees for a request that failed elapsedMs ago. */
+export const describeError = (error: unknown, elapsedMs = 0): string => {
     const body = getErrorResponse(error)
     if (!body) {
         return isAxiosError(error) && !error.response
@@ -56,6 +56,6 @@ export const describeError = (error: unknown): string => {
     }
     const limitMessage = LIMIT_MESSAGES[body.code]
     return limitMessage
-        ? `${limitMessage} ${formatDuration((body.retryAfter ?? 0) * SECOND_MS)}.`
+        ? `${limitMessage} ${formatDuration((body.retryAfter ?? 0) * SECOND_MS - elapsedMs)}.`
         : (MESSAGES[body.code] ?? SERVER_MESSAGE)
 }
