@@ -18,15 +18,22 @@ export const formatPolygons = (points: Coordinate[]): string[] =>
         formatPolygon(points, offset),
     )
 
-/** Returns a box[] parameter that covers a circle. PostgreSQL separates boxes with a semicolon. */
+/** Returns a box[] parameter that covers a circle around each center. PostgreSQL separates boxes with a semicolon. */
+export const formatCoveringBoxes = (
+    centers: Coordinate[],
+    radiusM: number,
+): string => {
+    const boxes = centers.flatMap(center => {
+        const bounds = calculateCircleBounds(center, radiusM)
+        return getLongitudeOffsets(bounds).map(
+            offset =>
+                `(${bounds.west + offset},${bounds.south}),(${bounds.east + offset},${bounds.north})`,
+        )
+    })
+    return `{${boxes.join(';')}}`
+}
+
 export const formatCircleBoxes = (
     center: Coordinate,
     radiusM: number,
-): string => {
-    const bounds = calculateCircleBounds(center, radiusM)
-    const boxes = getLongitudeOffsets(bounds).map(
-        offset =>
-            `(${bounds.west + offset},${bounds.south}),(${bounds.east + offset},${bounds.north})`,
-    )
-    return `{${boxes.join(';')}}`
-}
+): string => formatCoveringBoxes([center], radiusM)
