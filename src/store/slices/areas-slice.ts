@@ -17,7 +17,10 @@ export const areasSlice = createSlice({
     name: 'areas',
     initialState,
     reducers: {
+        /** Saving an active area deactivates the others. */
         areaSaved: (state, { payload: area }: PayloadAction<ScanArea>) => {
+            if (area.active)
+                state.areas.forEach(other => (other.active = false))
             const index = state.areas.findIndex(({ id }) => id === area.id)
             state.areas[index === -1 ? state.areas.length : index] = area
         },
