@@ -63,3 +63,17 @@ export const getIvRange = (combinations: Ivs[]): IvRange | undefined => {
         perfectChance: maxPercent === 100 ? 1 / combinations.length : 0,
     }
 }
+
+/** Keeps the order of combinations. */
+export const groupByPercent = (
+    combinations: Ivs[],
+): [percent: number, members: Ivs[]][] => {
+    const groups = new Map<number, Ivs[]>()
+    for (const ivs of combinations) {
+        const percent = calculateIvPercent(ivs)
+        const members = groups.get(percent) ?? []
+        members.push(ivs)
+        groups.set(percent, members)
+    }
+    return [...groups]
+}

@@ -39,13 +39,14 @@ const listPossibleLevels = (
         : findPossibleLevels(species, cp)
 }
 
-/** Derives everything that follows from a spawn's reported stats, except ranks. */
+/** Derives what follows from a spawn's reported stats. A single matching combination counts as known IVs. */
 export const analyzeSpawn = memoizeByObject((spawn: Spawn): SpawnAnalysis => {
     const species = findSpecies(spawn.speciesId, spawn.form)
     const stats = completeSpawnStats(species, spawn)
     const ivCombinations = listIvCombinations(species, stats)
     return {
         ...stats,
+        ivs: ivCombinations.length === 1 ? ivCombinations[0] : undefined,
         species,
         ivCombinations,
         ivRange: getIvRange(ivCombinations),

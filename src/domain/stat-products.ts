@@ -38,7 +38,9 @@ export const calculateStatProduct = (
     SQUARED_MULTIPLIERS[levelIndex]
 
 /**
- * Returns calculateStatProduct of all IV combinations, each at its top level under cpCap, unsorted.
+ * Returns calculateStatProduct of all IV combinations, each at its top level under cpCap, ordered by
+ * ivSta, then ivAtk, then ivDef.
+ *
  * The top level never rises when an IV rises, so each loop continues from its previous level.
  * The formulas are inlined because a call per combination dominates the cost without a JIT.
  */
@@ -89,4 +91,17 @@ export const listStatProducts = (
         }
     }
     return products
+}
+
+/** Returns the IVs of rank 1 under cpCap. Among equal products it prefers the higher stamina. */
+export const findBestIvs = (baseStats: BaseStats, cpCap: number): Ivs => {
+    const products = listStatProducts(baseStats, cpCap)
+    const index = products.lastIndexOf(
+        products.reduce((best, product) => Math.max(best, product)),
+    )
+    return {
+        ivAtk: Math.floor(index / IV_COUNT) % IV_COUNT,
+        ivDef: index % IV_COUNT,
+        ivSta: Math.floor(index / IV_COUNT ** 2),
+    }
 }

@@ -1,8 +1,8 @@
-import React, { useMemo, useState } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import React, { useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAppDispatch, useAppSelector } from '../../hooks/use-app-store'
 import AppText from '../atoms/AppText'
-import { FlashList } from '@shopify/flash-list'
 import FullScreenModal from './FullScreenModal'
 import ListRow from '../molecules/ListRow'
 import ObjectAvatar from '../atoms/ObjectAvatar'
@@ -36,14 +36,17 @@ const SpeciesPickerModal: React.FC<SpeciesPickerModalProps> = ({
     const dispatch = useAppDispatch()
     const recentKeys = useAppSelector(state => state.settings.recentSpeciesKeys)
     const [query, setQuery] = useState('')
+    const listRef = useRef<FlashListRef<Species>>(null)
 
-    const results = useMemo(() => {
-        const matches = searchSpecies(query).filter(isEligible)
-        const recentMatches = recentKeys.flatMap(
-            key => matches.find(species => species.key === key) ?? [],
-        )
-        return [...new Set([...recentMatches, ...matches])]
-    }, [query, isEligible, recentKeys])
+    const results = useMemo(
+        () => searchSpecies(query, recentKeys).filter(isEligible),
+        [query, isEligible, recentKeys],
+    )
+
+    const changeQuery = (text: string): void => {
+        setQuery(text)
+        listRef.current?.scrollToOffset({ offset: 0, animated: false })
+    }
 
     const pickSpecies = (species: Species): void => {
         dispatch(speciesPicked(species.key))
@@ -58,12 +61,17 @@ const SpeciesPickerModal: React.FC<SpeciesPickerModalProps> = ({
                     label="Name or dex number"
                     value={query}
                     autoFocus
-                    onChange={setQuery}
-                    onSubmit={() => results[0] && pickSpecies(results[0])}
+                    onChange={changeQuery}
+                    onSubmit={() => {
+                        if (query.trim() && results.length > 0)
+                            pickSpecies(results[0])
+                    }}
                 />
             </View>
             <FlashList
+                ref={listRef}
                 data={results}
+
                 keyExtractor={species => species.key}
                 keyboardShouldPersistTaps="handled"
                 maintainVisibleContentPosition={{ disabled: true }}

@@ -19,7 +19,7 @@ export const selectWeatherByCell = createSelector(
     indexWeatherByCell,
 )
 
-/** Considers only the filter's league if one is selected, and only reported IVs. */
+/** Considers only the filter's league if one is selected, and only known IVs. */
 const findHighlightedRank = (
     spawn: Spawn,
     { league, maxRank, includesEvolutions }: FilterSet,

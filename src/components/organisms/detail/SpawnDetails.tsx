@@ -1,55 +1,114 @@
-import { IV_LABELS, listOptions } from '../../../utils/labels'
+import {
+    PERFECT_IVS,
+    ZERO_IVS,
+    calculateBattleStats,
+    calculateCp,
+} from '../../../domain/combat-power'
+import {
+    type SpawnAnalysis,
+    analyzeSpawn,
+} from '../../../domain/spawn-analysis'
+import { formatIvRange, formatRange } from '../../../utils/describe-stats'
 import AppText from '../../atoms/AppText'
+import BoostTile from './BoostTile'
 import Card from '../../atoms/Card'
-import IvBar from '../../atoms/IvBar'
+import IvCard from '../../molecules/IvCard'
+import IvCombinationsCard from '../../molecules/IvCombinationsCard'
+import NoticeBanner from '../../molecules/NoticeBanner'
 import React from 'react'
 import type { Spawn } from '../../../types/models'
+import SpawnRanks from './SpawnRanks'
 import Stack from '../../atoms/Stack'
 import StatTile from '../../molecules/StatTile'
 import { StyleSheet } from 'react-native'
-import { calculateIvPercent } from '../../../domain/combat-power'
-import { completeSpawnStats } from '../../../domain/spawn-stats'
-import { findSpecies } from '../../../domain/species'
 
 interface SpawnDetailsProps {
     spawn: Spawn
 }
 
+/** Says what follows from a report whose stats are incomplete. */
+const describeMissingStats = ({
+    species,
+    cp,
+    level,
+    ivRange,
+    possibleLevels,
+}: SpawnAnalysis): string | undefined => {
+    if (!species)
+        return 'Tallgrass has no stats for this species yet. An app update may add them.'
+    if (ivRange) return undefined
+    if (cp === undefined) {
+        return level === undefined
+            ? undefined
+            : `At this level its CP is ${formatRange(calculateCp(species, ZERO_IVS, level), calculateCp(species, PERFECT_IVS, level))}, depending on its IVs.`
+    }
+    return level === undefined && possibleLevels.length > 0
+        ? `At this CP it is level ${formatRange(possibleLevels[0], possibleLevels[possibleLevels.length - 1])}, depending on its IVs.`
+        : 'No IVs match these numbers, so the report may have a typo.'
+}
+
 const SpawnDetails: React.FC<SpawnDetailsProps> = ({ spawn }) => {
-    const { cp, level, ivs } = completeSpawnStats(
-        findSpecies(spawn.speciesId, spawn.form),
-        spawn,
-    )
+    const analysis = analyzeSpawn(spawn)
+    const { species, cp, level, ivs, ivCombinations, ivRange } = analysis
+    const hasStats =
+        cp !== undefined || level !== undefined || ivs !== undefined
+    const notice = describeMissingStats(analysis)
     return (
         <>
             <Stack isRow>
-                <StatTile label="CP" value={String(cp ?? '?')} />
-                <StatTile label="Level" value={String(level ?? '?')} />
-                <StatTile
-                    label="IV"
-                    value={ivs ? `${calculateIvPercent(ivs)}%` : '?'}
-                />
+                {hasStats ? (
+                    <>
+                        <StatTile label="CP" value={String(cp ?? '?')} />
+                        <StatTile label="Level" value={String(level ?? '?')} />
+                        <StatTile
+                            label="IV"
+                            value={ivRange ? formatIvRange(ivRange) : '?'}
+                        />
+                    </>
+                ) : (
+                    <Card isFlush style={styles.placeholder}>
+                        <AppText variant="rowTitle">Stats not reported</AppText>
+                        <AppText variant="secondary" color="textMuted">
+                            Catch it to see its CP and IVs.
+                        </AppText>
+                    </Card>
+                )}
+                <BoostTile spawn={spawn} />
             </Stack>
+            {notice !== undefined && (
+                <NoticeBanner icon="information-outline" message={notice} />
+            )}
             {ivs && (
-                <Card>
-                    {listOptions(IV_LABELS).map(({ value: field, label }) => (
-                        <Stack key={field} isRow>
-                            <AppText style={styles.label}>{label}</AppText>
-                            <IvBar value={ivs[field]} />
-                            <AppText variant="strong" style={styles.value}>
-                                {ivs[field]}
-                            </AppText>
-                        </Stack>
-                    ))}
-                </Card>
+                <IvCard
+                    ivs={ivs}
+                    battleStats={
+                        species && level !== undefined
+                            ? calculateBattleStats(species, ivs, level)
+                            : undefined
+                    }
+                />
+            )}
+            {!ivs && ivRange && (
+                <IvCombinationsCard
+                    combinations={ivCombinations}
+                    range={ivRange}
+                />
+            )}
+            {species && (
+                <SpawnRanks species={species} ivs={ivs} level={level} />
             )}
         </>
     )
 }
 
 const styles = StyleSheet.create({
-    label: { minWidth: 64 },
-    value: { minWidth: 24, textAlign: 'right' },
+    placeholder: {
+        flex: 2.5,
+        alignSelf: 'stretch',
+        justifyContent: 'center',
+        paddingHorizontal: 14,
+        paddingVertical: 8,
+    },
 })
 
 export default SpawnDetails
