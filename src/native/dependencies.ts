@@ -1,25 +1,20 @@
 import type { AppDependencies } from '../types/dependencies'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NativeDatePicker from './NativeDatePicker'
-import { Platform } from 'react-native'
-import { TALLGRASS_API_URL } from '@env'
 import { createConnectivity } from './connectivity'
 import { createLocationService } from './location'
+import { createPermissions } from './permissions'
 import { createPushService } from './push'
+import { getApiConfig } from './api-config'
 import { getVersion } from 'react-native-device-info'
 import { haptics } from './haptics'
-import { nativeMap } from './map'
-import { permissions } from './permissions'
-
-/** The Android emulator reaches its host at 10.0.2.2. */
-const LOCAL_API_URL =
-    Platform.OS === 'android' ? 'http://10.0.2.2:3000' : 'http://localhost:3000'
+import { nativeMap } from './map/native-map'
 
 export const createNativeDependencies = (): AppDependencies => ({
     map: nativeMap,
     DatePicker: NativeDatePicker,
     location: createLocationService(),
-    permissions,
+    permissions: createPermissions(),
     push: createPushService(),
     connectivity: createConnectivity(),
     haptics,
@@ -29,5 +24,5 @@ export const createNativeDependencies = (): AppDependencies => ({
     },
     storage: AsyncStorage,
     clock: { now: () => Date.now() },
-    api: { baseUrl: TALLGRASS_API_URL ?? LOCAL_API_URL },
+    api: getApiConfig(),
 })
