@@ -1,7 +1,10 @@
 module.exports = {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
-        ['module:react-native-dotenv', { quiet: true }],
+        [
+            'module:react-native-dotenv',
+            { allowlist: ['TALLGRASS_API_URL'], quiet: true },
+        ],
         'react-native-worklets/plugin',
     ],
 }
