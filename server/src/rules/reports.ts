@@ -48,6 +48,10 @@ export const getReportStatus = (
     return report.endAt > now ? 'live' : 'ended'
 }
 
+/** Whether a report contributes to the map. An ended spawn report still supplies its stats and exact time. */
+export const isShownReport = (report: StoredReport, now: number): boolean =>
+    !report.isHidden && (report.input.type === 'spawn' || report.endAt > now)
+
 /** objectReports holds the reports of one object, which is live while any of them is. */
 export const assertObjectLive = (
     objectReports: StoredReport[],
