@@ -1,6 +1,11 @@
-import { getPlaceId, isSameObject } from '../../server/src/rules/reports.ts'
 import {
-    getWatchTarget,
+    getGroupKey,
+    getPlaceId,
+    isSameObject,
+} from '../../server/src/rules/reports.ts'
+import {
+    matchesWatch,
+    selectAlerts,
     validateWatches,
 } from '../../server/src/rules/watches.ts'
 import type { MemoryStore } from './memory-store'
@@ -10,17 +15,14 @@ import { defineRoute } from './route'
 import { isInsideShape } from '../../src/domain/geometry'
 
 export const queueAlerts = (store: MemoryStore, report: StoredReport): void => {
-    const target = getWatchTarget(report.input)
     const objectReports = store
         .listGroupReports([report])
         .filter(other => isSameObject(report, other))
     for (const device of store.devices) {
         const isWatching = device.watches.some(
-            ({ kind, value, minIvPercent = 0, area }) =>
-                kind === target?.kind &&
-                value === target.value &&
-                minIvPercent <= target.ivPercent &&
-                isInsideShape(report, { shape: 'polygon', points: area }),
+            watch =>
+                matchesWatch(report.input, watch) &&
+                isInsideShape(report, { shape: 'polygon', points: watch.area }),
         )
         const isInformed = objectReports.some(
             other =>
@@ -41,9 +43,7 @@ export const deviceRoutes = [
 
     defineRoute('delete', '/me', ({ store, device }) => {
         store.devices = store.devices.filter(other => other !== device)
-        store.reports = store.reports.filter(
-            report => report.deviceId !== device.id,
-        )
+        store.deleteReports(report => report.deviceId === device.id)
         store.flags = store.flags.filter(flag => flag.deviceId !== device.id)
         store.confirmations = store.confirmations.filter(
             confirmation => confirmation.deviceId !== device.id,
@@ -69,16 +69,32 @@ export const deviceRoutes = [
         return body
     }),
 
-    defineRoute('get', '/alerts', ({ store, device }) => ({
-        alerts: device.alerts.flatMap(({ id, reportId }) => {
-            const reports = store
-                .listLiveReports()
-                .filter(report => report.id === reportId)
-            return store.getMapUpdate(reports, device).objects.map(object => ({
-                id,
-                object,
-                place: store.findPlace(getPlaceId(object)),
+    defineRoute('get', '/alerts', ({ store, device, now }) => {
+        const reports = device.alerts
+            .filter(({ reportId }) =>
+                store
+                    .listObjectReports(reportId)
+                    .some(report => report.endAt > now),
+            )
+            .map(({ id, reportId }) => ({
+                ...store.getReport(reportId),
+                alertId: id,
             }))
-        }),
-    })),
+        const objectByGroupKey = new Map(
+            store
+                .getMapUpdate(reports, device)
+                .objects.map(object => [
+                    getGroupKey(store.getReport(object.id)),
+                    object,
+                ]),
+        )
+        return {
+            alerts: selectAlerts(reports, objectByGroupKey, device.watches).map(
+                alert => ({
+                    ...alert,
+                    place: store.findPlace(getPlaceId(alert.object)),
+                }),
+            ),
+        }
+    }),
 ]

@@ -5,7 +5,7 @@ import {
 } from '../../server/src/rules/moderation.ts'
 import {
     assertNotBlocked,
-    assertObjectLive,
+    selectLiveObjectReports,
 } from '../../server/src/rules/reports.ts'
 import { v4 as createUuid } from 'uuid'
 import { defineRoute } from './route'
@@ -16,8 +16,10 @@ export const feedbackRoutes = [
         '/flags',
         ({ store, device, now, body: { targetType, targetId, reason } }) => {
             assertNotBlocked(device)
-            const reports = store.listObjectReports(targetId)
-            assertObjectLive(reports, now)
+            const reports = selectLiveObjectReports(
+                store.listObjectReports(targetId),
+                now,
+            )
             const previousFlags = store.flags.filter(flag =>
                 reports.some(report => report.id === flag.reportId),
             )
@@ -48,8 +50,10 @@ export const feedbackRoutes = [
         '/confirmations',
         ({ store, device, now, body: { reportId, isPresent } }) => {
             assertNotBlocked(device)
-            const reports = store.listObjectReports(reportId)
-            assertObjectLive(reports, now)
+            const reports = selectLiveObjectReports(
+                store.listObjectReports(reportId),
+                now,
+            )
             assertConfirmable(reports, device)
             // The latest answer of a device overrides its earlier ones when they are counted.
             store.confirmations.push(

@@ -19,7 +19,7 @@ import {
     assertBelowSubmissionLimit,
     getGroupKey,
     getPlaceId,
-    getReportStatus,
+    isShownReport,
 } from '../../server/src/rules/reports.ts'
 import {
     type ViewedObject,
@@ -114,27 +114,47 @@ export class MemoryStore {
         return this.reports.filter(report => report.mergeId === mergeId)
     }
 
-    listLiveReports(): StoredReport[] {
-        return this.reports.filter(
-            report => getReportStatus(report, this.getTime()) === 'live',
+    listShownReports(): StoredReport[] {
+        return this.reports.filter(report =>
+            isShownReport(report, this.getTime()),
         )
     }
 
-    /** Returns the live reports of the groups that reports belong to. */
+    /** Also deletes the reports' flags and confirmations, and moves their alerts to a merged report. */
+    deleteReports(isDeleted: (report: StoredReport) => boolean): void {
+        const deletedReports = this.reports.filter(isDeleted)
+        this.reports = this.reports.filter(report => !isDeleted(report))
+        for (const { id, mergeId } of deletedReports) {
+            this.flags = this.flags.filter(flag => flag.reportId !== id)
+            this.confirmations = this.confirmations.filter(
+                confirmation => confirmation.reportId !== id,
+            )
+            const successor = this.reports.find(
+                report => report.mergeId === mergeId && !report.isHidden,
+            )
+            for (const device of this.devices)
+                device.alerts = device.alerts.flatMap(alert => {
+                    if (alert.reportId !== id) return alert
+                    return successor ? { ...alert, reportId: successor.id } : []
+                })
+        }
+    }
+
+    /** Returns the shown reports of the groups that reports belong to. */
     listGroupReports(reports: StoredReport[]): StoredReport[] {
         const groupKeys = new Set(reports.map(getGroupKey))
-        return this.listLiveReports().filter(report =>
+        return this.listShownReports().filter(report =>
             groupKeys.has(getGroupKey(report)),
         )
     }
 
     listVisibleObjects(
         viewer: Device,
-        liveReports = this.listLiveReports(),
+        shownReports = this.listShownReports(),
     ): ViewedObject[] {
         const now = this.getTime()
         const groups = new Map<string, StoredReport[]>()
-        for (const report of liveReports)
+        for (const report of shownReports)
             groups.set(getGroupKey(report), [
                 ...(groups.get(getGroupKey(report)) ?? []),
                 report,
@@ -238,8 +258,6 @@ export class MemoryStore {
             )
                 this.setTrustEffect(report, 'credit')
         }
-        this.reports = this.reports.filter(
-            report => report.endAt > now - REPORT_RETENTION_MS,
-        )
+        this.deleteReports(report => report.endAt <= now - REPORT_RETENTION_MS)
     }
 }

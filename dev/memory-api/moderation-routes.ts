@@ -4,6 +4,7 @@ import {
     assertDecidable,
     assertModerator,
     getRevision,
+    selectEntryReports,
 } from '../../server/src/rules/moderation.ts'
 import type { MapUpdate, MemoryDevice, MemoryStore } from './memory-store'
 import type { Place, StoredReport } from '../../server/src/rules/types.ts'
@@ -32,7 +33,7 @@ const buildReportEntry = (
     report: StoredReport,
     viewer: MemoryDevice,
 ): object => {
-    const objectReports = store.listObjectReports(report.id)
+    const objectReports = selectEntryReports(report, store.reports)
     return {
         kind: 'report',
         id: report.id,
@@ -165,11 +166,8 @@ export const moderationRoutes = [
                         mapUpdate: decidePlace(store, place, decision, device),
                     }
                 const target = store.getReport(id)
-                assertDecidable(
-                    store.listObjectReports(id),
-                    decision,
-                    query.revision,
-                )
+                const entryReports = selectEntryReports(target, store.reports)
+                assertDecidable(entryReports, decision, query.revision)
                 const reports =
                     decision === 'block-reporter'
                         ? [
@@ -182,7 +180,7 @@ export const moderationRoutes = [
                                   ),
                               ]),
                           ]
-                        : store.listObjectReports(id)
+                        : entryReports
                 decideReports(store, reports, { isHidden: decision !== 'keep' })
                 return { mapUpdate: store.getMapUpdate(reports, device) }
             },

@@ -2,6 +2,7 @@ import type {
     Place,
     PlaceInput,
     PlaceReportInput,
+    StoredReport,
 } from '../../server/src/rules/types.ts'
 import {
     applyPlacePatch,
@@ -40,22 +41,23 @@ export const editPlace = (
     store.places = store.places.map(stored =>
         stored.id === id ? place : stored,
     )
-    store.reports = store.reports.flatMap(report => {
-        if (getPlaceId(report.input) !== id) return report
-        return getRequiredPlaceKind(report.input as PlaceReportInput) ===
-            place.kind
-            ? { ...report, lat: place.lat, lon: place.lon }
-            : []
-    })
+    const isAtPlace = (report: StoredReport): boolean =>
+        getPlaceId(report.input) === id
+    store.deleteReports(
+        report =>
+            isAtPlace(report) &&
+            getRequiredPlaceKind(report.input as PlaceReportInput) !==
+                place.kind,
+    )
+    for (const report of store.reports.filter(isAtPlace))
+        Object.assign(report, { lat: place.lat, lon: place.lon })
     return place
 }
 
 export const removePlace = (store: MemoryStore, id: string): void => {
     const place = store.getPlace(id)
     store.places = store.places.filter(stored => stored !== place)
-    store.reports = store.reports.filter(
-        report => getPlaceId(report.input) !== id,
-    )
+    store.deleteReports(report => getPlaceId(report.input) === id)
 }
 
 export const placeRoutes = [

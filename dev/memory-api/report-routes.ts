@@ -39,12 +39,13 @@ const resolveInput = (
 const mergeSpawn = (store: MemoryStore, report: StoredReport): StoredReport => {
     if (!hasType(report, 'spawn')) return report
     const candidates = store
-        .listLiveReports()
+        .listShownReports()
         .filter(other => other.id !== report.id)
         .filter(other => hasType(other, 'spawn'))
     return {
         ...report,
-        mergeId: findMergeId(report, candidates) ?? createUuid(),
+        mergeId:
+            findMergeId(report, candidates, store.getTime()) ?? createUuid(),
     }
 }
 
@@ -131,7 +132,7 @@ export const reportRoutes = [
     defineRoute('delete', '/reports/{id}', ({ store, device, id }) => {
         const report = store.getReport(id)
         assertOwner(report, device)
-        store.reports = store.reports.filter(other => other !== report)
+        store.deleteReports(other => other === report)
         return { mapUpdate: store.getMapUpdate([report], device) }
     }),
 

@@ -2,6 +2,7 @@ import { type Static, Type } from 'typebox'
 import { envSchema } from 'env-schema'
 import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
+import { isIP } from 'node:net'
 
 const ENV_FILE_PATH = fileURLToPath(new URL('../.env', import.meta.url))
 
@@ -27,13 +28,32 @@ export interface Config {
 
 type Variables = Record<string, string | undefined>
 
-const splitList = (value: string): string[] =>
-    value
+const isAddressOrRange = (item: string): boolean =>
+    isIP(item.replace(/\/\d{1,3}$/, '')) !== 0
+
+const isOrigin = (item: string): boolean =>
+    item === '*' || (URL.canParse(item) && new URL(item).origin === item)
+
+const parseList = (
+    name: string,
+    value: string,
+    isValid: (item: string) => boolean,
+    description: string,
+): string[] => {
+    const items = value
         .split(',')
         .map(item => item.trim())
         .filter(Boolean)
+    const invalidItem = items.find(item => !isValid(item))
+    if (invalidItem !== undefined) {
+        throw new Error(
+            `env/${name} must list ${description}, received "${invalidItem}"`,
+        )
+    }
+    return items
+}
 
-/** Throws an error that names each invalid variable. */
+/** Throws an error that names the invalid variable. */
 export const parseConfig = (variables: Variables): Config => {
     const environment = envSchema<Static<typeof Environment>>({
         schema: Environment,
@@ -44,8 +64,18 @@ export const parseConfig = (variables: Variables): Config => {
         databaseUrl: environment.DATABASE_URL,
         port: environment.PORT,
         host: environment.HOST,
-        trustedProxies: splitList(environment.TRUST_PROXY),
-        corsOrigins: splitList(environment.CORS_ORIGINS),
+        trustedProxies: parseList(
+            'TRUST_PROXY',
+            environment.TRUST_PROXY,
+            isAddressOrRange,
+            'IP addresses or CIDR ranges',
+        ),
+        corsOrigins: parseList(
+            'CORS_ORIGINS',
+            environment.CORS_ORIGINS,
+            isOrigin,
+            'origins such as https://example.org',
+        ),
         ipRequestLimit: environment.IP_REQUEST_LIMIT,
         ipNewDeviceLimit: environment.IP_NEW_DEVICE_LIMIT,
     }

@@ -146,13 +146,16 @@ describe('GET /live', () => {
     it.each([
         [10 * MINUTE_MS - 1, 1],
         [10 * MINUTE_MS, 0],
-    ])('after %i ms of a 10-minute spawn, finds %i', async (elapsedMs, count) => {
-        await addSpawn()
-        await server.scan()
-        server.advanceClock(elapsedMs)
+    ])(
+        'after %i ms of a 10-minute spawn, finds %i',
+        async (elapsedMs, count) => {
+            await addSpawn()
+            await server.scan()
+            server.advanceClock(elapsedMs)
 
-        expect((await server.scan()).spawns).toHaveLength(count)
-    })
+            expect((await server.scan()).spawns).toHaveLength(count)
+        },
+    )
 
     it("includes the weather of the center's cell, however small the radius", async () => {
         await server.addReport(weatherFactory.build())
@@ -222,29 +225,37 @@ describe('POST /live/scan', () => {
         ['counterclockwise', concavePolygon],
         ['clockwise', concavePolygon.toReversed()],
         ['closed', [...concavePolygon, concavePolygon[0]]],
-    ])('returns only the inside of a concave, %s polygon', async (_, polygon) => {
-        const spawn = await addSpawn(offsetPoint(99, 300))
-        const place = await server.addPlace(offsetPoint(300, 99))
-        await addSpawn(offsetPoint(101, 200))
-        await server.addPlace(offsetPoint(200, 101))
+    ])(
+        'returns only the inside of a concave, %s polygon',
+        async (_, polygon) => {
+            const spawn = await addSpawn(offsetPoint(99, 300))
+            const place = await server.addPlace(offsetPoint(300, 99))
+            await addSpawn(offsetPoint(101, 200))
+            await server.addPlace(offsetPoint(200, 101))
 
-        expect(await scanPolygon(polygon)).toMatchObject({
-            spawns: [{ id: spawn.id }],
-            places: [{ id: place.id }],
-        })
-    })
+            expect(await scanPolygon(polygon)).toMatchObject({
+                spawns: [{ id: spawn.id }],
+                places: [{ id: place.id }],
+            })
+        },
+    )
 
     it.each([
         ['west', ANTIMERIDIAN_SQUARE],
         ['east', [...ANTIMERIDIAN_SQUARE.slice(1), ANTIMERIDIAN_SQUARE[0]]],
-    ])('covers both sides of the antimeridian, starting %s of it', async (_, polygon) => {
-        for (const lon of [179.995, -179.995, 179.98, -179.98])
-            await addSpawn({ lat: -16.8, lon })
+    ])(
+        'covers both sides of the antimeridian, starting %s of it',
+        async (_, polygon) => {
+            for (const lon of [179.995, -179.995, 179.98, -179.98])
+                await addSpawn({ lat: -16.8, lon })
 
-        const { spawns } = await scanPolygon(polygon)
+            const { spawns } = await scanPolygon(polygon)
 
-        expect(spawns.map(({ lon }) => lon).sort()).toEqual([-179.995, 179.995])
-    })
+            expect(spawns.map(({ lon }) => lon).sort()).toEqual([
+                -179.995, 179.995,
+            ])
+        },
+    )
 
     it.each([
         [2, 'invalid_request'],
@@ -257,15 +268,23 @@ describe('POST /live/scan', () => {
             return offsetPoint(300 * Math.sin(angle), 300 * Math.cos(angle))
         })
 
-        expect(getOutcome(await server.createDevice().scanPolygon(polygon))).toBe(outcome)
+        expect(
+            getOutcome(await server.createDevice().scanPolygon(polygon)),
+        ).toBe(outcome)
     })
 
     it.each([
         [9990, 200],
         [10_010, 'invalid_area'],
     ])('answers a span of %i m with %s', async (spanM, outcome) => {
-        const polygon = buildPolygon([[0, 0], [spanM, 0], [5000, 100]])
+        const polygon = buildPolygon([
+            [0, 0],
+            [spanM, 0],
+            [5000, 100],
+        ])
 
-        expect(getOutcome(await server.createDevice().scanPolygon(polygon))).toBe(outcome)
+        expect(
+            getOutcome(await server.createDevice().scanPolygon(polygon)),
+        ).toBe(outcome)
     })
 })

@@ -10,6 +10,9 @@ import { isDatabaseUnavailable } from '../database/errors.ts'
 
 export const BODY_LIMIT_BYTES = 256 * 1024
 
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503'
+const DEADLOCK_SQLSTATE = '40P01'
+
 const convertError = (error: FastifyError): ApiError => {
     if (error.statusCode === 413) {
         return new ApiError(
@@ -26,7 +29,13 @@ const convertError = (error: FastifyError): ApiError => {
     if (error.statusCode !== undefined && error.statusCode < 500) {
         return new ApiError('invalid_request', error.message)
     }
-    if (isDatabaseUnavailable(error)) {
+    if (error.code === FOREIGN_KEY_VIOLATION_SQLSTATE) {
+        return new ApiError(
+            'not_found',
+            'the device or its target was deleted during the request',
+        )
+    }
+    if (isDatabaseUnavailable(error) || error.code === DEADLOCK_SQLSTATE) {
         return new ApiError(
             'unavailable',
             'the database is unavailable',

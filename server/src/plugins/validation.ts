@@ -113,6 +113,14 @@ const createUrlParser = (
 }
 
 export const registerValidation = (app: FastifyInstance): void => {
+    app.removeContentTypeParser('text/plain')
+    // HTTP clients add a default Content-Type to a POST without a body, which Fastify would refuse.
+    app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+        const { 'content-length': length = '0' } = headers
+        if (length === '0' && !headers['transfer-encoding'])
+            delete headers['content-type']
+        done()
+    })
     app.setValidatorCompiler<TSchema>(({ schema, httpPart = 'body' }) => {
         const parse =
             httpPart === 'body'

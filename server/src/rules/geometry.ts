@@ -26,7 +26,7 @@ export const calculateDistanceM = (
     return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)))
 }
 
-/** Rounds to 6 decimals, about 0.1 m. */
+/** Rounds to 6 decimals, about 0.1 m. PostgreSQL's geometry underflows on values such as 1e-200. */
 export const roundCoordinate = ({ lat, lon }: Coordinate): Coordinate => ({
     lat: Number(lat.toFixed(6)),
     lon: Number(lon.toFixed(6)),

@@ -84,6 +84,21 @@ export const assertConfirmable = (
     assertNotReporter(objectReports, device)
 }
 
+/**
+ * Returns the reports of target's merged spawn that form one queue entry with it. Blocking hides one
+ * reporter's report, and a later decision on the others must not restore that report.
+ */
+export const selectEntryReports = (
+    target: StoredReport,
+    reports: StoredReport[],
+): StoredReport[] =>
+    reports.filter(
+        report =>
+            report.mergeId === target.mergeId &&
+            report.isHidden === target.isHidden &&
+            (!target.isHidden || report.isQueued === target.isQueued),
+    )
+
 export const getRevision = (objectReports: StoredReport[]): number =>
     Math.max(...objectReports.map(report => report.revision))
 

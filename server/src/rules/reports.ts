@@ -53,10 +53,7 @@ export const isShownReport = (report: StoredReport, now: number): boolean =>
     !report.isHidden && (report.input.type === 'spawn' || report.endAt > now)
 
 /** objectReports holds the reports of one object, which is live while any of them is. */
-export const assertObjectLive = (
-    objectReports: StoredReport[],
-    now: number,
-): void => {
+const assertObjectLive = (objectReports: StoredReport[], now: number): void => {
     const statuses = objectReports.map(report => getReportStatus(report, now))
     if (!statuses.includes('live')) {
         throw new ApiError(
@@ -64,6 +61,15 @@ export const assertObjectLive = (
             `report ${objectReports[0]!.id} is ${statuses[0]}`,
         )
     }
+}
+
+/** Returns the reports of one object that are not hidden, or throws report_not_live. */
+export const selectLiveObjectReports = (
+    objectReports: StoredReport[],
+    now: number,
+): StoredReport[] => {
+    assertObjectLive(objectReports, now)
+    return objectReports.filter(report => !report.isHidden)
 }
 
 export const assertNotBlocked = (device: Device): void => {

@@ -15,28 +15,6 @@ const hasConflict = (first: SpawnInput, second: SpawnInput): boolean =>
     )
 
 /**
- * Returns the mergeId of the spawn that a report duplicates: one of its reports is within the merge
- * distance and interval, and none conflicts. candidates holds every report of each possible match.
- */
-export const findMergeId = (
-    report: ResolvedReport<SpawnInput>,
-    candidates: StoredReport<SpawnInput>[],
-): string | undefined => {
-    const conflictingMergeIds = new Set(
-        candidates
-            .filter(candidate => hasConflict(report.input, candidate.input))
-            .map(candidate => candidate.mergeId),
-    )
-    return candidates.find(
-        candidate =>
-            !conflictingMergeIds.has(candidate.mergeId) &&
-            Math.abs(candidate.reportedAt - report.reportedAt) <=
-                MERGE_INTERVAL_MS &&
-            calculateDistanceM(candidate, report) <= MERGE_DISTANCE_M,
-    )?.mergeId
-}
-
-/**
  * Combines the reports of one spawn, oldest first, into the most complete stats. The despawn time is
  * the latest exact one, or the latest estimate if none is exact.
  */
@@ -51,6 +29,33 @@ export const mergeSpawnInputs = (inputs: SpawnInput[]): SpawnInput => {
     )
     const stats = inputs.reduce((merged, input) => ({ ...input, ...merged }))
     return { ...stats, despawnAt, isDespawnEstimated }
+}
+
+/**
+ * Returns the mergeId of the live spawn that a report duplicates: one of its reports is within the merge
+ * distance and interval, and none conflicts. candidates holds every visible report of each possible match.
+ */
+export const findMergeId = (
+    report: ResolvedReport<SpawnInput>,
+    candidates: StoredReport<SpawnInput>[],
+    now: number,
+): string | undefined => {
+    const isJoinable = (mergeId: string): boolean => {
+        const inputs = candidates
+            .filter(candidate => candidate.mergeId === mergeId)
+            .map(candidate => candidate.input)
+        return (
+            !inputs.some(input => hasConflict(report.input, input)) &&
+            Date.parse(mergeSpawnInputs(inputs).despawnAt) > now
+        )
+    }
+    return candidates.find(
+        candidate =>
+            Math.abs(candidate.reportedAt - report.reportedAt) <=
+                MERGE_INTERVAL_MS &&
+            calculateDistanceM(candidate, report) <= MERGE_DISTANCE_M &&
+            isJoinable(candidate.mergeId),
+    )?.mergeId
 }
 
 export const calculateIvPercent = ({

@@ -1,6 +1,13 @@
-import { RAID_TIERS, type ReportInput, type Watch } from './types.ts'
+import {
+    RAID_TIERS,
+    type ReportInput,
+    type StoredReport,
+    type Watch,
+} from './types.ts'
 import { ApiError } from './errors.ts'
+import type { ViewedObject } from './live-objects.ts'
 import { calculateIvPercent } from './spawns.ts'
+import { getGroupKey } from './reports.ts'
 import { validatePolygon } from './geometry.ts'
 
 export interface WatchTarget extends Pick<Watch, 'kind' | 'value'> {
@@ -48,3 +55,37 @@ export const getWatchTarget = (input: ReportInput): WatchTarget | undefined => {
         ? { kind: 'raidTier', value: input.tier, ivPercent: 0 }
         : undefined
 }
+
+/** Whether watch covers the species and IVs, or the tier, of input. The area is not checked. */
+export const matchesWatch = (
+    input: ReportInput,
+    { kind, value, minIvPercent = 0 }: Watch,
+): boolean => {
+    const target = getWatchTarget(input)
+    return (
+        kind === target?.kind &&
+        value === target.value &&
+        minIvPercent <= target.ivPercent
+    )
+}
+
+/**
+ * Pairs each visible object with the first of alertedReports in its group. An edit or a newer raid can
+ * change the object after its alert was queued, so it is matched against watches again.
+ */
+export const selectAlerts = (
+    alertedReports: (StoredReport & { alertId: string })[],
+    objectByGroupKey: Map<string, ViewedObject>,
+    watches: Watch[],
+): { id: string; object: ViewedObject }[] =>
+    alertedReports.flatMap((report, index) => {
+        const groupKey = getGroupKey(report)
+        const object = objectByGroupKey.get(groupKey)
+        const isSelected =
+            object?.isOwn === false &&
+            watches.some(watch => matchesWatch(object, watch)) &&
+            alertedReports.findIndex(
+                other => getGroupKey(other) === groupKey,
+            ) === index
+        return isSelected ? [{ id: report.alertId, object }] : []
+    })

@@ -12,7 +12,7 @@ import { findLastEditorId, findPlace } from '../places/queries.ts'
 import { lockDeviceIfExists, markDeviceBlocked } from '../devices/queries.ts'
 import { ApiError } from '../../rules/errors.ts'
 import { dismissFlags } from '../flags/queries.ts'
-import { lockObjectReports } from '../reports/lock-object.ts'
+import { lockEntryReports } from '../reports/lock-object.ts'
 import { setReportsHidden } from './visibility.ts'
 
 export interface DecisionRequest {
@@ -73,7 +73,7 @@ const decideReport = async (
         decision === 'block-reporter'
             ? await blockDevice(transaction, deviceId, moderator, now)
             : []
-    const objectReports = await lockObjectReports(transaction, targetId)
+    const objectReports = await lockEntryReports(transaction, targetId)
     assertDecidable(objectReports, decision, expectedRevision)
     // Blocking leaves the other reporters of a merged spawn visible.
     const targetedReports =

@@ -1,11 +1,11 @@
 import type { QueueEntry, QueuePage, QueueQuery } from './schemas.ts'
 import { buildObjectFields, mergeReports } from '../../rules/live-objects.ts'
 import { getPlacesOfReports, listPlacesById } from '../places/queries.ts'
+import { getRevision, selectEntryReports } from '../../rules/moderation.ts'
 import type { Database } from '../../database/pool.ts'
 import type { Static } from 'typebox'
 import { formatTime } from '../../rules/time.ts'
 import { getPlaceId } from '../../rules/reports.ts'
-import { getRevision } from '../../rules/moderation.ts'
 import { listFlags } from '../flags/queries.ts'
 import { listMergedReports } from '../reports/queries.ts'
 
@@ -83,7 +83,7 @@ const buildEntries = async (
     )
 
     return rows.flatMap(
-        ({ id, mergeId, sortTime, trust }): Static<typeof QueueEntry>[] => {
+        ({ id, sortTime, trust }): Static<typeof QueueEntry>[] => {
             const suggestedPlace = suggestedPlaces.find(
                 place => place.id === id,
             )
@@ -98,11 +98,9 @@ const buildEntries = async (
                     },
                 ]
             }
-            const objectReports = reports.filter(
-                report => report.mergeId === mergeId,
-            )
-            const listedReport = objectReports.find(report => report.id === id)
+            const listedReport = reports.find(report => report.id === id)
             if (!listedReport || trust === null) return []
+            const objectReports = selectEntryReports(listedReport, reports)
             const flagByDeviceId = new Map(
                 flags
                     .filter(flag =>

@@ -21,6 +21,7 @@ import { getMapUpdate } from '../reports/live-objects.ts'
 import { getPlaceScopeKey } from '../../rules/resolve-report.ts'
 import { listUnendedReports } from '../reports/queries.ts'
 import { randomUUID } from 'node:crypto'
+import { roundCoordinate } from '../../rules/geometry.ts'
 import { runTransaction } from '../../database/pool.ts'
 
 const PlacesQuery = createObjectSchema({
@@ -53,7 +54,7 @@ export const placeRoutes: Routes = async (app, { pool, clock }) => {
             if (query.includeEnded) assertModerator(device)
             const places = await listNearbyPlaces(
                 pool,
-                query,
+                roundCoordinate(query),
                 query.radius,
                 query.includeEnded ? 0 : clock.now(),
             )

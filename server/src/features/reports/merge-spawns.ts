@@ -15,16 +15,15 @@ export const findDuplicateSpawn = async (
     const candidates = await queryReports(
         transaction,
         `SELECT ${REPORT_COLUMNS} FROM reports
-         WHERE id <> $1 AND NOT is_hidden AND end_at > $2 AND merge_id = ANY(ARRAY(
+         WHERE id <> $1 AND NOT is_hidden AND merge_id = ANY(ARRAY(
              SELECT merge_id FROM reports
-             WHERE scope_key = $3 AND end_at > $2 AND reported_at >= $4
-               AND calculate_distance_m(lat, lon, $5, $6) <= $7))
+             WHERE scope_key = $3 AND end_at > $2 AND reported_at >= $2
+               AND calculate_distance_m(lat, lon, $4, $5) <= $6))
          ${OLDEST_FIRST}`,
         [
             report.id,
-            new Date(now),
-            report.scopeKey,
             new Date(report.reportedAt - MERGE_INTERVAL_MS),
+            report.scopeKey,
             report.lat,
             report.lon,
             MERGE_DISTANCE_M,
@@ -33,5 +32,6 @@ export const findDuplicateSpawn = async (
     return findMergeId(
         report,
         candidates.filter(candidate => hasType(candidate, 'spawn')),
+        now,
     )
 }

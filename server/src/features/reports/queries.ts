@@ -15,6 +15,10 @@ export const REPORT_COLUMNS = `
 
 export const OLDEST_FIRST = 'ORDER BY reported_at, sequence_number'
 
+/** SQL that is true if a row of reports, or a report merged with it, ends after the time $2. */
+export const HAS_UNENDED_OBJECT =
+    'EXISTS (SELECT FROM reports AS merged WHERE merged.merge_id = reports.merge_id AND merged.end_at > $2)'
+
 export const queryReports = async (
     database: Database,
     text: string,

@@ -42,6 +42,7 @@ import { geography } from '../../geography.ts'
 import { lockDevice } from '../devices/queries.ts'
 import { queueAlerts } from '../alerts/queue-alerts.ts'
 import { randomUUID } from 'node:crypto'
+import { transferAlerts } from '../alerts/queries.ts'
 
 export type SavedReport = OwnReport & { mapUpdate: MapUpdate }
 
@@ -189,6 +190,7 @@ export const removeReport = async (
     const device = await lockDevice(transaction, deviceId)
     const report = await lockReport(transaction, reportId)
     assertOwner(report, device)
+    await transferAlerts(transaction, [report.id])
     await deleteReports(transaction, [report.id])
     await rebuildLiveObjects(transaction, [report], now)
     return getMapUpdate(transaction, [report], deviceId, now)
