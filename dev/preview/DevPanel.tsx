@@ -3,6 +3,7 @@ import { DEMO_CENTER, TEST_DEVICE_IDS } from '../../server/dev/test-devices'
 import React, { useSyncExternalStore } from 'react'
 import type { PhoneState } from '../stand-ins/simulated-phone'
 import { applyOffset } from '../../src/domain/geometry'
+import { emitSampleAlert } from './emit-sample-alert'
 
 const STEP_M = 100
 const DIRECTIONS = {
@@ -104,6 +105,12 @@ const DevPanel: React.FC<DevPanelProps> = ({ session, isExpanded }) => {
             </fieldset>
             <fieldset>
                 <legend>App</legend>
+                {renderButton('Emit an alert', () =>
+                    emitSampleAlert(
+                        session.dependencies,
+                        state.position ?? DEMO_CENTER,
+                    ),
+                )}
                 {renderButton('Relaunch', () => location.reload())}
                 {renderButton('Reinstall', session.reinstallApp)}
             </fieldset>

@@ -1,12 +1,15 @@
 import { type PhoneState, SimulatedPhone } from '../stand-ins/simulated-phone'
 import type { AppDependencies } from '../../src/types/dependencies'
 import { DEVICE_ID_KEY } from '../../src/services/local/device-id'
+import NotificationTray from './NotificationTray'
 import { SECOND_MS } from '../../src/domain/time'
 import StepperDatePicker from '../stand-ins/StepperDatePicker'
 import { TEST_DEVICE_IDS } from '../../server/dev/test-devices'
 import axios from 'axios'
+import { createElement } from 'react'
 import { createMemoryApi } from '../memory-api/memory-api'
 import { createMemoryStorage } from '../stand-ins/memory-storage'
+import { createRoot } from 'react-dom/client'
 import { previewMap } from './map/preview-map'
 
 const API_URL = import.meta.env.VITE_API_URL ?? 'http://localhost:3000'
@@ -44,6 +47,11 @@ export const createPreviewSession = (
     const phone = new SimulatedPhone(readJson<Partial<PhoneState>>(phoneKey))
     phone.subscribe(() =>
         localStorage.setItem(phoneKey, JSON.stringify(phone.state)),
+    )
+
+    // Like the notifications of an OS, the tray is outside the app's root.
+    createRoot(document.body.appendChild(document.createElement('div'))).render(
+        createElement(NotificationTray, { phone }),
     )
 
     const testDeviceId = (

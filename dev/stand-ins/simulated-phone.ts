@@ -1,5 +1,6 @@
 import type { Alert, Coordinate } from '../../src/types/models'
 import type {
+    AlertNotification,
     AppDependencies,
     HapticPattern,
     PermissionStatus,
@@ -20,6 +21,9 @@ export interface PhoneState {
     isOnline: boolean
     clockOffsetMs: number
     nextRequestFailure: 'serverError' | 'timeout' | null
+    /** Newest first. */
+    notifications: AlertNotification[]
+    isCollectingInBackground: boolean
 }
 
 const INITIAL_STATE: PhoneState = {
@@ -30,6 +34,8 @@ const INITIAL_STATE: PhoneState = {
     isOnline: true,
     clockOffsetMs: 0,
     nextRequestFailure: null,
+    notifications: [],
+    isCollectingInBackground: false,
 }
 
 type PhoneDependencies = Pick<
@@ -69,8 +75,17 @@ export class SimulatedPhone {
         this.update({ clockOffsetMs: this.state.clockOffsetMs + durationMs })
 
     /** Simulates the player opening a notification. */
-    readonly emitAlert = (alert: Alert): void =>
+    readonly emitAlert = (alert: Alert): void => {
+        this.dismissNotification(alert)
         this.alertListeners.forEach(listener => listener(alert))
+    }
+
+    readonly dismissNotification = ({ id }: Alert): void =>
+        this.update({
+            notifications: this.state.notifications.filter(
+                ({ alert }) => alert.id !== id,
+            ),
+        })
 
     /** Adds the simulated connection and failures to transport. */
     wrapTransport(transport: AxiosAdapter): AxiosAdapter {
@@ -129,6 +144,22 @@ export class SimulatedPhone {
                     this.alertListeners.add(listener)
                     return () => this.alertListeners.delete(listener)
                 },
+                hasPermission: async () => this.state.allowsPush,
+                showNotification: async notification => {
+                    this.dismissNotification(notification.alert)
+                    this.update({
+                        notifications: [
+                            notification,
+                            ...this.state.notifications,
+                        ],
+                    })
+                },
+                cancelNotifications: async () =>
+                    this.update({ notifications: [] }),
+                startBackgroundCollection: async () =>
+                    this.update({ isCollectingInBackground: true }),
+                stopBackgroundCollection: async () =>
+                    this.update({ isCollectingInBackground: false }),
             },
             connectivity: {
                 subscribe: listener => this.observeField('isOnline', listener),

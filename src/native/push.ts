@@ -1,20 +1,75 @@
+import type {
+    AlertNotification,
+    AppDependencies,
+    PushService,
+} from '../types/dependencies'
 import notifications, {
+    AndroidImportance,
     AuthorizationStatus,
-    EventType,
 } from 'react-native-notify-kit'
-import type { PushService } from '../types/dependencies'
+import {
+    startBackgroundCollection,
+    stopBackgroundCollection,
+} from './background-collection'
 import { v4 as createUuid } from 'uuid'
+import { subscribeToPresses } from './notification-presses'
 
-export const createPushService = (): PushService => ({
+const CHANNEL = {
+    id: 'alerts',
+    name: 'Alerts',
+    importance: AndroidImportance.HIGH,
+}
+
+const hasPermission = async (): Promise<boolean> => {
+    const { authorizationStatus } =
+        await notifications.getNotificationSettings()
+    return (
+        authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+        !(await notifications.isChannelBlocked(CHANNEL.id))
+    )
+}
+
+const showNotification = async ({
+    alert,
+    title,
+    body,
+    lifetimeMs,
+}: AlertNotification): Promise<void> => {
+    await notifications.createChannel(CHANNEL)
+    await notifications.displayNotification({
+        id: alert.id,
+        title,
+        body,
+        data: { alert: JSON.stringify(alert) },
+        android: {
+            channelId: CHANNEL.id,
+            smallIcon: 'ic_notification',
+            pressAction: { id: 'default' },
+            onlyAlertOnce: true,
+            timeoutAfter: lifetimeMs,
+        },
+        ios: { sound: 'default' },
+    })
+}
+
+/** Local notifications without a push vendor. The token is a random id that addresses nothing. */
+export const createPushService = ({
+    storage,
+    api,
+}: Pick<AppDependencies, 'storage' | 'api'>): PushService => ({
     register: async () => {
-        const { authorizationStatus } = await notifications.requestPermission()
-        return authorizationStatus === AuthorizationStatus.DENIED
-            ? null
-            : createUuid()
+        await notifications.requestPermission()
+        return (await hasPermission()) ? createUuid() : null
     },
-    onAlert: listener =>
-        notifications.onForegroundEvent(({ type, detail }) => {
-            if (type === EventType.PRESS)
-                listener(JSON.parse(String(detail.notification?.data?.alert)))
+    onAlert: subscribeToPresses,
+    hasPermission,
+    showNotification,
+    cancelNotifications: () => notifications.cancelAllNotifications(),
+    startBackgroundCollection: () =>
+        startBackgroundCollection({
+            storage,
+            api,
+            push: { hasPermission, showNotification },
         }),
+    stopBackgroundCollection,
 })

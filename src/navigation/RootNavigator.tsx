@@ -14,10 +14,15 @@ import RoutePlannerScreen from '../screens/routes/RoutePlannerScreen'
 import SavedRoutesScreen from '../screens/routes/SavedRoutesScreen'
 import SettingsScreen from '../screens/settings/SettingsScreen'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useAlertCollection } from '../hooks/use-alert-collection'
+import { useAlertPresses } from '../hooks/use-alert-presses'
 import { useAppSelector } from '../hooks/use-app-store'
 import { useConnectivityTracking } from '../hooks/use-connectivity-tracking'
 import { useFeedExpiry } from '../hooks/use-feed-expiry'
 import { useLocationTracking } from '../hooks/use-location-tracking'
+import { usePushPermissionTracking } from '../hooks/use-push-permission-tracking'
+import { useSubscriptionTracking } from '../hooks/use-subscription-tracking'
+import { useWriteFailureToast } from '../hooks/use-write-failure-toast'
 
 const RootStack = createNativeStackNavigator<RootParamList>()
 
@@ -26,6 +31,11 @@ const RootNavigator: React.FC = () => {
     useConnectivityTracking()
     useLocationTracking()
     useFeedExpiry()
+    useWriteFailureToast()
+    usePushPermissionTracking()
+    useSubscriptionTracking()
+    useAlertCollection()
+    useAlertPresses()
 
     return (
         <RootStack.Navigator screenOptions={{ headerShown: false }}>

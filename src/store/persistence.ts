@@ -1,11 +1,14 @@
 import * as v from 'valibot'
 import {
+    KEY_PREFIX,
     type MigrationManifest,
     type PersistedState,
     createMigrate,
+    createTransform,
+    getStoredState,
     persistReducer,
 } from 'redux-persist'
-import type { KeyValueStorage } from '../types/dependencies'
+import type { ItemStorage } from '../types/dependencies'
 import type { Reducer } from '@reduxjs/toolkit'
 
 export interface SlicePersistence<State> {
@@ -14,6 +17,8 @@ export interface SlicePersistence<State> {
     migrations?: MigrationManifest
     /** Validates the stored state after migration. A slice that fails starts from its initial state. */
     schema: v.GenericSchema<unknown, Partial<State>>
+    /** Returns the part of state to store, for a slice that can outgrow a storage row. */
+    limitState?: (state: State) => State
 }
 
 export const CoordinateSchema = v.object({ lat: v.number(), lon: v.number() })
@@ -29,13 +34,38 @@ export const createListSchema = <Item>(
         ),
     )
 
+export const getSliceStorageKey = (name: string): string =>
+    `${KEY_PREFIX}${name}`
+
+const restoreState = async <State>(
+    storedState: PersistedState,
+    { version, migrations = {}, schema }: SlicePersistence<State>,
+): Promise<Partial<State> | undefined> => {
+    const result = v.safeParse(
+        schema,
+        await createMigrate(migrations)(storedState, version),
+    )
+    return result.success ? result.output : undefined
+}
+
+/** Reads a slice without a store. Resolves to undefined if it is absent or fails its schema. */
+export const readStoredSlice = async <State>(
+    name: string,
+    persistence: SlicePersistence<State>,
+    storage: ItemStorage,
+): Promise<Partial<State> | undefined> =>
+    restoreState(
+        (await getStoredState({ key: name, storage })) as PersistedState,
+        persistence,
+    )
+
 /** Stores a slice under its own key, so damage to one slice leaves the others intact. */
 export const persistSlice = <State>(
     { name, reducer }: { name: string; reducer: Reducer<State> },
-    { version, migrations = {}, schema }: SlicePersistence<State>,
-    storage: KeyValueStorage,
+    persistence: SlicePersistence<State>,
+    storage: ItemStorage,
 ): Reducer<State> => {
-    const migrate = createMigrate(migrations)
+    const { version, limitState } = persistence
     return persistReducer(
         {
             key: name,
@@ -43,15 +73,16 @@ export const persistSlice = <State>(
             storage,
             // The default timeout would replace slowly read data with the initial state.
             timeout: 0,
-            migrate: async (storedState, currentVersion) => {
-                const result = v.safeParse(
-                    schema,
-                    await migrate(storedState, currentVersion),
-                )
-                return (
-                    result.success ? result.output : undefined
-                ) as PersistedState
-            },
+            transforms: limitState && [
+                createTransform<unknown, unknown, State>(
+                    (_value, field, state) => limitState(state)[field],
+                ),
+            ],
+            migrate: async storedState =>
+                (await restoreState(
+                    storedState,
+                    persistence,
+                )) as PersistedState,
         },
         reducer,
     ) as unknown as Reducer<State>

@@ -21,11 +21,27 @@ export interface LocationService {
     ) => Unsubscribe
 }
 
+export interface AlertNotification {
+    alert: Alert
+    title: string
+    body: string
+    /** The time until the alert's object ends. */
+    lifetimeMs: number
+}
+
 export interface PushService {
     /** Resolves to null if the permission is refused. */
     register: () => Promise<string | null>
     /** Calls listener when the player opens an alert. */
     onAlert: (listener: (alert: Alert) => void) => Unsubscribe
+    /** Never prompts. */
+    hasPermission: () => Promise<boolean>
+    /** Replaces an earlier notification of the same alert. */
+    showNotification: (notification: AlertNotification) => Promise<void>
+    cancelNotifications: () => Promise<void>
+    startBackgroundCollection: () => Promise<void>
+    /** Resolves after a running collection has ended. */
+    stopBackgroundCollection: () => Promise<void>
 }
 
 export interface Connectivity {
@@ -41,6 +57,8 @@ export interface KeyValueStorage {
     removeItem: (key: string) => Promise<void>
     clear: () => Promise<void>
 }
+
+export type ItemStorage = Omit<KeyValueStorage, 'clear'>
 
 export interface DatePickerProps {
     accessibilityLabel: string

@@ -4,13 +4,14 @@ import axios, {
     isAxiosError,
 } from 'axios'
 import type { ApiConfig } from '../../types/dependencies'
+import type { OperationGate } from '../operation-gate'
 
 const TIMEOUT_MS = 10_000
 
 interface ClientOptions extends ApiConfig {
     deviceId: string
-    /** Returns the signal that aborts a request that starts now. */
-    getSignal?: () => AbortSignal
+    /** Every request runs as an operation of gate. */
+    gate?: OperationGate
     /** Receives X-Server-Time in epoch milliseconds. */
     onServerTime?: (serverTime: number) => void
 }
@@ -19,14 +20,17 @@ export const createApiClient = ({
     baseUrl,
     adapter,
     deviceId,
-    getSignal,
+    gate,
     onServerTime,
 }: ClientOptions): AxiosInstance => {
+    const transport = adapter ?? axios.getAdapter(axios.defaults.adapter)
     const client = axios.create({
         baseURL: baseUrl,
         timeout: TIMEOUT_MS,
         headers: { 'X-Device-Id': deviceId },
-        ...(adapter && { adapter }),
+        adapter: gate
+            ? config => gate.runOperation(() => transport(config))
+            : transport,
     })
 
     const readServerTime = (response: AxiosResponse | undefined): void => {
@@ -34,10 +38,6 @@ export const createApiClient = ({
         if (Number.isFinite(serverTime)) onServerTime?.(serverTime)
     }
 
-    client.interceptors.request.use(config => ({
-        ...config,
-        signal: config.signal ?? getSignal?.(),
-    }))
     client.interceptors.response.use(
         response => {
             readServerTime(response)

@@ -9,29 +9,25 @@ import type { SlicePersistence } from '../persistence'
 
 const MAX_RECENT_SPECIES = 8
 
+/** A missing or damaged field takes its default, and the other fields stay. */
 const SettingsSchema = v.object({
-    isOnboarded: v.boolean(),
-    units: v.picklist(['metric', 'imperial']),
-    mapStyle: v.picklist(['standard', 'satellite', 'hybrid']),
-    theme: v.picklist(['system', 'dark', 'light']),
-    radiusM: v.pipe(
-        v.number(),
-        v.minValue(MIN_RADIUS_M),
-        v.maxValue(MAX_RADIUS_M),
+    isOnboarded: v.fallback(v.boolean(), false),
+    units: v.fallback(v.picklist(['metric', 'imperial']), 'metric'),
+    mapStyle: v.fallback(
+        v.picklist(['standard', 'satellite', 'hybrid']),
+        'standard',
     ),
-    recentSpeciesKeys: v.array(v.string()),
+    theme: v.fallback(v.picklist(['system', 'dark', 'light']), 'system'),
+    radiusM: v.fallback(
+        v.pipe(v.number(), v.minValue(MIN_RADIUS_M), v.maxValue(MAX_RADIUS_M)),
+        DEFAULT_RADIUS_M,
+    ),
+    recentSpeciesKeys: v.fallback(v.array(v.string()), []),
 })
 
 export type Settings = v.InferOutput<typeof SettingsSchema>
 
-const initialState: Settings = {
-    isOnboarded: false,
-    units: 'metric',
-    mapStyle: 'standard',
-    theme: 'system',
-    radiusM: DEFAULT_RADIUS_M,
-    recentSpeciesKeys: [],
-}
+const initialState: Settings = v.parse(SettingsSchema, {})
 
 export const settingsSlice = createSlice({
     name: 'settings',
@@ -58,5 +54,5 @@ export const { selectUnits } = settingsSlice.selectors
 
 export const settingsPersistence: SlicePersistence<Settings> = {
     version: 1,
-    schema: v.partial(SettingsSchema),
+    schema: SettingsSchema,
 }
