@@ -1,21 +1,32 @@
-import type { ReportInput, SavedReport } from '../types/models'
+import type { ReportDraft, SavedReport } from '../types/models'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 import { QUERY_KEYS } from './query-keys'
 import { createReport } from '../services/network/reports'
-import { mapUpdateReceived } from '../store/slices/feed-slice'
+import { getErrorResponse } from '../utils/api-errors'
+import { useApplyReportChange } from './use-apply-report-change'
 import { useRuntime } from '../context/runtime-context'
 
-export const useCreateReport = (): UseMutationResult<
+export type ReportMutation = UseMutationResult<
     SavedReport,
     Error,
-    ReportInput
-> => {
-    const { api, store, queryClient } = useRuntime()
+    NoInfer<ReportDraft> & { id: string }
+>
+
+export const useCreateReport = (): ReportMutation => {
+    const { api, queryClient } = useRuntime()
+    const applyChange = useApplyReportChange()
     return useMutation({
-        mutationFn: input => createReport(api, input),
-        onSuccess: report => {
-            store.dispatch(mapUpdateReceived(report.mapUpdate))
-            queryClient.invalidateQueries({ queryKey: QUERY_KEYS.ownReports })
+        mutationFn: input => createReport(api, input.id, input),
+        onSuccess: report =>
+            applyChange({
+                reportId: report.id,
+                report,
+                mapUpdate: report.mapUpdate,
+            }),
+        onError: error => {
+            const code = getErrorResponse(error)?.code
+            if (code === 'place_not_found' || code === 'wrong_place_kind')
+                queryClient.invalidateQueries({ queryKey: QUERY_KEYS.places })
         },
     })
 }

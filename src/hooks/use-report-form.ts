@@ -1,72 +1,103 @@
-import {
-    type DefaultValues,
-    type FieldValues,
-    type UseFormReturn,
-    useForm,
-} from 'react-hook-form'
-import { type FormParser, createResolver } from '../utils/forms/resolver'
+import { type ErrorScroll, useErrorScroll } from './use-error-scroll'
 import type { ReportDraft, SavedReport } from '../types/models'
-import { v4 as createUuid } from 'uuid'
-import { useCreateReport } from './use-create-report'
-import { useRef } from 'react'
+import {
+    type ReportFormValues,
+    parseReportForm,
+} from '../utils/forms/report-form'
+import { type ReportLocation, useReportLocation } from './use-report-location'
+import { type SubmissionForm, useSubmissionForm } from './use-submission-form'
+import type { FormParser } from '../utils/forms/resolver'
+import { Keyboard } from 'react-native'
+import type { ReportMutation } from './use-create-report'
 import { useRuntime } from '../context/runtime-context'
+import { useWatch } from 'react-hook-form'
 
-export interface ReportForm<Values extends FieldValues> {
-    form: UseFormReturn<Values, unknown, ReportDraft>
-    submit: () => void
-    isSubmitting: boolean
-    submitError: Error | null
+export interface ReportForm extends SubmissionForm<
+    ReportFormValues,
+    ReportDraft
+> {
+    values: ReportFormValues
+    location: ReportLocation
+    errorScroll: ErrorScroll
+    /** During an edit, the time from which the time limits count. */
+    reportedAt?: number
+    /** Applies a change by the player. */
+    updateValues: (changes: Partial<ReportFormValues>) => void
 }
 
-interface ReportFormOptions<Values> {
-    defaultValues: DefaultValues<Values>
-    parse: FormParser<Values, ReportDraft>
+interface ReportFormOptions {
+    defaultValues: ReportFormValues
+    mutation: ReportMutation
+    reportedAt?: number
     onSaved: (report: SavedReport) => void
 }
 
-export const useReportForm = <Values extends FieldValues>({
+export const useReportForm = ({
     defaultValues,
-    parse,
+    mutation,
+    reportedAt,
     onSaved,
-}: ReportFormOptions<Values>): ReportForm<Values> => {
-    const { getServerTime, dependencies } = useRuntime()
-    const form = useForm<Values, unknown, ReportDraft>({
-        defaultValues,
-        resolver: createResolver(parse, getServerTime),
-    })
-    const { mutate, isPending, error } = useCreateReport()
-    const lastAttempt = useRef<{ id: string; serializedValues: string }>(
-        undefined,
-    )
+}: ReportFormOptions): ReportForm => {
+    const { getServerTime } = useRuntime()
+    const errorScroll = useErrorScroll()
+    const parse: FormParser<ReportFormValues, ReportDraft> = (current, now) =>
+        parseReportForm(
+            {
+                ...current,
+                coordinate: location.coordinate,
+                place: location.place,
+            },
+            now,
+            reportedAt,
+        )
+    const submission = useSubmissionForm<
+        ReportFormValues,
+        ReportDraft,
+        SavedReport
+    >({ defaultValues, parse, mutation, onSaved })
+    const { form } = submission
+    const { isSubmitted } = form.formState
+    const values = useWatch({ control: form.control }) as ReportFormValues
+    const location = useReportLocation(values)
 
-    // Unchanged values keep their id, so a retry after a timeout cannot store the report twice.
-    const getReportId = (): string => {
-        const serializedValues = JSON.stringify(form.getValues())
-        if (lastAttempt.current?.serializedValues !== serializedValues) {
-            lastAttempt.current = { id: createUuid(), serializedValues }
-        }
-        return lastAttempt.current.id
+    // The first change keeps the preselected place, so that walking on cannot replace it unnoticed.
+    const updateValues = (changes: Partial<ReportFormValues>): void => {
+        const entries = Object.entries({
+            isEdited: true,
+            place: values.place ?? location.place,
+            ...changes,
+        })
+        for (const [name, value] of entries)
+            form.setValue(name as keyof ReportFormValues, value)
+        if (isSubmitted) form.trigger()
     }
 
-    const submit = form.handleSubmit(
-        draft =>
-            mutate(
-                { ...draft, id: getReportId() },
-                {
-                    onSuccess: report => {
-                        dependencies.haptics.trigger('success')
-                        onSaved(report)
-                    },
-                    onError: () => dependencies.haptics.trigger('warning'),
-                },
-            ),
-        () => dependencies.haptics.trigger('warning'),
-    )
+    // A valid submit stores the location, so that Retry sends the same report from anywhere.
+    const submit = (): void => {
+        const result = parse(form.getValues(), getServerTime())
+        if ('errors' in result) {
+            const [name] = Object.entries(result.errors).find(
+                ([, message]) => message,
+            )!
+            errorScroll.scrollToField(name)
+        } else {
+            Keyboard.dismiss()
+            updateValues(
+                location.placeKind
+                    ? { place: location.place }
+                    : { coordinate: location.coordinate },
+            )
+        }
+        submission.submit()
+    }
 
     return {
-        form,
-        submit: () => submit(),
-        isSubmitting: isPending,
-        submitError: error,
+        ...submission,
+        values,
+        location,
+        errorScroll,
+        reportedAt,
+        updateValues,
+        submit,
     }
 }

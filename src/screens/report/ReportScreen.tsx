@@ -1,51 +1,117 @@
-import {
-    getSpawnFormDefaults,
-    parseSpawnForm,
-} from '../../utils/forms/spawn-form'
+import { type FormType, useReportTab } from '../../hooks/use-report-tab'
+import OptionGrid, {
+    type GridOption,
+} from '../../components/molecules/OptionGrid'
+import { REPORT_TYPE_LABELS, listOptions } from '../../utils/labels'
+import { StyleSheet, View } from 'react-native'
+import DialogModal from '../../components/molecules/DialogModal'
+import PillButton from '../../components/atoms/PillButton'
+import { REPORT_ICONS } from '../../theme/icons'
 import React from 'react'
+import ReportFields from '../../components/organisms/report/ReportFields'
+import type { SavedReport } from '../../types/models'
 import ScreenFrame from '../../components/molecules/ScreenFrame'
-import SpawnFields from '../../components/organisms/report/SpawnFields'
 import SubmitFooter from '../../components/organisms/report/SubmitFooter'
+import SuggestPlaceFields from '../../components/organisms/places/SuggestPlaceFields'
 import type { TabScreenProps } from '../../types/navigation'
-import { selectPosition } from '../../store/slices/session-slice'
-import { useAppSelector } from '../../hooks/use-app-store'
-import { useReportForm } from '../../hooks/use-report-form'
 import { useShowOnMap } from '../../hooks/use-show-on-map'
 import { useToast } from '../../context/toast-context'
 
-const ReportScreen: React.FC<TabScreenProps<'Report'>> = ({ route }) => {
-    const position = useAppSelector(selectPosition)
+const TYPE_OPTIONS: GridOption<FormType>[] = [
+    ...listOptions(REPORT_TYPE_LABELS).map(option => ({
+        ...option,
+        icon: REPORT_ICONS[option.value],
+    })),
+    { value: 'place', label: 'Place', icon: 'map-marker-plus' },
+]
+
+const getSavedMessage = ({ type, isMerged }: SavedReport): string => {
+    if (isMerged) return 'Merged with another report of the same spawn.'
+    return type === 'weather'
+        ? 'Thanks! The weather here is up to date.'
+        : 'Thanks! Your report is on the map.'
+}
+
+const ReportScreen: React.FC<TabScreenProps<'Report'>> = ({
+    navigation,
+    route,
+}) => {
     const showOnMap = useShowOnMap()
     const showToast = useToast()
-    const { form, submit, isSubmitting, submitError } = useReportForm({
-        defaultValues: getSpawnFormDefaults(
-            route.params?.coordinate ?? position,
-        ),
-        parse: parseSpawnForm,
-        onSaved: report => {
-            form.reset(getSpawnFormDefaults(position))
-            showToast({
-                message: report.isMerged
-                    ? 'Merged with another report of the same spawn.'
-                    : 'Thanks! Your report is on the map.',
-            })
-            showOnMap(report)
+    const {
+        type,
+        selectType,
+        reportForm,
+        placeForm,
+        draftConflict,
+        pickExistingPlace,
+    } = useReportTab({
+        navigation,
+        route,
+        onReportSaved: (report, { coordinate }) => {
+            showToast({ message: getSavedMessage(report) })
+            // A weather report's own position is its cell's center, which can be kilometers from the pin.
+            showOnMap((report.type === 'weather' && coordinate) || report)
+        },
+        onPlaceSaved: place => {
+            showToast({ message: `Thanks! ${place.name} is on the map.` })
+            showOnMap(place)
         },
     })
+    const { submit, isSubmitting, submitError } =
+        type === 'place' ? placeForm : reportForm
+    const { scrollRef, contentRef } = reportForm.errorScroll
+
     return (
         <ScreenFrame
             title="Report"
+            scrollRef={scrollRef}
+            headerAction={
+                <PillButton
+                    variant="text"
+                    label="My reports"
+                    onPress={() => navigation.navigate('MyReports')}
+                />
+            }
             footer={
                 <SubmitFooter
-                    label="Send report"
+                    label={type === 'place' ? 'Add place' : 'Send report'}
                     isSubmitting={isSubmitting}
                     submitError={submitError}
                     onSubmit={submit}
                 />
             }>
-            <SpawnFields control={form.control} />
+            <View ref={contentRef} style={styles.content}>
+                <OptionGrid
+                    label="What to report"
+                    options={TYPE_OPTIONS}
+                    value={type}
+                    onChange={selectType}
+                />
+                {type === 'place' ? (
+                    <SuggestPlaceFields
+                        control={placeForm.form.control}
+                        onPickExisting={pickExistingPlace}
+                    />
+                ) : (
+                    <ReportFields reportForm={reportForm} />
+                )}
+            </View>
+            {draftConflict && (
+                <DialogModal
+                    title="Replace your draft?"
+                    message={`You haven’t sent this ${type === 'place' ? type : `${type} report`} yet. Starting a new one discards it.`}
+                    confirmLabel="Start new"
+                    cancelLabel="Keep draft"
+                    isDestructive
+                    onConfirm={draftConflict.replaceDraft}
+                    onCancel={draftConflict.keepDraft}
+                />
+            )}
         </ScreenFrame>
     )
 }
+
+const styles = StyleSheet.create({ content: { gap: 12 } })
 
 export default ReportScreen

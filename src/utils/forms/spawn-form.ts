@@ -1,8 +1,9 @@
-import type { Coordinate, ReportDraft } from '../../types/models'
-import { type FormErrors, type FormParser, hasErrors } from './resolver'
+import type { Coordinate, ReportDraft, Spawn } from '../../types/models'
+import { type FormErrors, hasErrors } from './resolver'
 import {
     MAX_IV,
-    MIN_CP,
+    PERFECT_IVS,
+    ZERO_IVS,
     calculateCp,
     findLevelsForCp,
 } from '../../domain/combat-power'
@@ -11,16 +12,20 @@ import {
     type MinuteRange,
     type RelativeTimeChoice,
     type TimeChoice,
+    createExactChoice,
     createMinuteChoices,
-    isTimeInRange,
+    findTimeError,
+    getTimeBounds,
     resolveTimeChoice,
 } from './time-choice'
+import { PIN_ERROR, type ReportParser, parseCp } from './report-fields'
 import { type SpawnStats, completeSpawnStats } from '../../domain/spawn-stats'
 import { isBlankOrInRange, parseDecimal, parseInteger } from '../parse-number'
 import type { Species } from '../../types/species'
+import { findIvCombinations } from '../../domain/iv-combinations'
+import { findSpecies } from '../../domain/species'
 import { formatApiTime } from '../../domain/time'
-
-const MAX_CP = 9999
+import { formatNumber } from '../format'
 
 export const DESPAWN_RANGE: MinuteRange = { minMinutes: 1, maxMinutes: 60 }
 const ESTIMATED_DESPAWN: RelativeTimeChoice = {
@@ -44,7 +49,7 @@ export interface SpawnFormValues {
 }
 
 export const getSpawnFormDefaults = (
-    coordinate: Coordinate | undefined,
+    coordinate?: Coordinate,
 ): SpawnFormValues => ({
     coordinate: coordinate ?? null,
     species: null,
@@ -55,6 +60,31 @@ export const getSpawnFormDefaults = (
     weatherBoosted: false,
 })
 
+/** Leaves a CP that follows from the level and IVs blank, so that it follows their edits too. */
+export const getSpawnFormValues = (spawn: Spawn): SpawnFormValues => {
+    const species = findSpecies(spawn.speciesId, spawn.form)
+    const derivedCp = completeSpawnStats(species, {
+        ...spawn,
+        cp: undefined,
+    }).cp
+    return {
+        coordinate: { lat: spawn.lat, lon: spawn.lon },
+        species: species ?? null,
+        despawn: {
+            ...createExactChoice(spawn.despawnAt),
+            isEstimate: spawn.isDespawnEstimated,
+        },
+        ivs: {
+            ivAtk: String(spawn.ivAtk ?? ''),
+            ivDef: String(spawn.ivDef ?? ''),
+            ivSta: String(spawn.ivSta ?? ''),
+        },
+        level: String(spawn.level ?? ''),
+        cp: spawn.cp === derivedCp ? '' : String(spawn.cp ?? ''),
+        weatherBoosted: spawn.weatherBoosted ?? false,
+    }
+}
+
 const findIvError = (ivs: (number | undefined)[]): string | undefined => {
     if (!ivs.every(iv => isBlankOrInRange(iv, 0, MAX_IV)))
         return 'IVs are whole numbers from 0 to 15.'
@@ -63,11 +93,29 @@ const findIvError = (ivs: (number | undefined)[]): string | undefined => {
         : undefined
 }
 
+const findImpossibleCpError = (
+    species: Species,
+    cp: number,
+    level: number | undefined,
+): string | undefined => {
+    const minimumCp = calculateCp(species, ZERO_IVS, level ?? MIN_LEVEL)
+    const maximumCp = calculateCp(species, PERFECT_IVS, level ?? MAX_LEVEL)
+    const subject =
+        level === undefined ? species.name : `${species.name} at level ${level}`
+    if (cp < minimumCp || cp > maximumCp)
+        return `${subject} has CP ${formatNumber(minimumCp)} to ${formatNumber(maximumCp)}.`
+    return level !== undefined &&
+        findIvCombinations(species, cp, level).length === 0
+        ? `No IVs give ${subject} CP ${formatNumber(cp)}.`
+        : undefined
+}
+
 const findContradiction = (
     species: Species,
     { ivs, level, cp }: SpawnStats,
 ): string | undefined => {
-    if (!ivs || cp === undefined) return undefined
+    if (cp === undefined) return undefined
+    if (!ivs) return findImpossibleCpError(species, cp, level)
     if (level === undefined) {
         return findLevelsForCp(species, ivs, cp).length === 0
             ? `No level gives CP ${cp} with these IVs.`
@@ -89,7 +137,7 @@ export const parseSpawnStats = (
         values.ivs.ivSta,
     ].map(parseInteger)
     const level = parseDecimal(values.level)
-    const cp = parseInteger(values.cp)
+    const { cp, error: cpError } = parseCp(values.cp)
     const isLevelValid =
         isBlankOrInRange(level, MIN_LEVEL, MAX_LEVEL) &&
         (level ?? 0) % 0.5 === 0
@@ -98,9 +146,7 @@ export const parseSpawnStats = (
         level: isLevelValid
             ? undefined
             : 'Use a level from 1 to 50, in half steps.',
-        cp: isBlankOrInRange(cp, MIN_CP, MAX_CP)
-            ? undefined
-            : 'Use a whole CP from 10 to 9,999.',
+        cp: cpError,
     }
     if (hasErrors(errors) || !values.species) return { stats: {}, errors }
     const stats = completeSpawnStats(values.species, {
@@ -113,20 +159,22 @@ export const parseSpawnStats = (
     return { stats, errors: { cp: findContradiction(values.species, stats) } }
 }
 
-export const parseSpawnForm: FormParser<
+export const parseSpawnForm: ReportParser<
     SpawnFormValues,
     ReportDraft<'spawn'>
-> = (values, now) => {
+> = (values, now, reportedAt) => {
     const { coordinate, species, despawn, weatherBoosted } = values
     const { stats, errors: statErrors } = parseSpawnStats(values)
     const despawnAt = resolveTimeChoice(despawn, now)
     const errors = {
-        ...statErrors,
-        coordinate: coordinate ? undefined : 'Tap the map to place the pin.',
+        coordinate: coordinate ? undefined : PIN_ERROR,
         species: species ? undefined : 'Choose the species you saw.',
-        despawn: isTimeInRange(despawnAt, now, DESPAWN_RANGE)
-            ? undefined
-            : 'Pick a time 1 to 60 minutes from now.',
+        despawn: findTimeError(
+            despawnAt,
+            getTimeBounds(DESPAWN_RANGE, now, reportedAt),
+            now,
+        ),
+        ...statErrors,
     }
     if (!coordinate || !species || hasErrors(errors)) return { errors }
     return {
@@ -136,14 +184,14 @@ export const parseSpawnForm: FormParser<
             lon: coordinate.lon,
             speciesId: species.id,
             form: species.form,
-            ...stats.ivs,
+            ivAtk: stats.ivs?.ivAtk,
+            ivDef: stats.ivs?.ivDef,
+            ivSta: stats.ivs?.ivSta,
             level: stats.level,
             cp: stats.cp,
             weatherBoosted: weatherBoosted || undefined,
             despawnAt: formatApiTime(despawnAt),
-            isDespawnEstimated:
-                (despawn.kind === 'relative' && despawn.isEstimate) ||
-                undefined,
+            isDespawnEstimated: despawn.isEstimate || undefined,
         },
     }
 }

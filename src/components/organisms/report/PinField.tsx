@@ -1,12 +1,14 @@
-import React, { useEffect, useRef } from 'react'
+import React, { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '../../atoms/AppText'
 import type { Coordinate } from '../../../types/models'
 import FieldError from '../../atoms/FieldError'
 import { MARKER_COLORS } from '../../../theme/colors'
 import type { MapHandle } from '../../../types/map'
+import PinMapModal from './PinMapModal'
 import PinMarker from '../map/PinMarker'
 import { RADIUS } from '../../../theme/metrics'
+import RoundButton from '../../atoms/RoundButton'
 import { STREET_ZOOM } from '../../../domain/map-camera'
 import Stack from '../../atoms/Stack'
 import ThemedMap from '../map/ThemedMap'
@@ -19,29 +21,39 @@ interface PinFieldProps {
     value: Coordinate | null
     error?: string
     onChange: (coordinate: Coordinate) => void
+    /** Replaces onChange for the button that returns the pin to the GPS fix. */
+    onReset?: () => void
 }
 
-const getHint = (
-    value: Coordinate | null,
-    position: Coordinate | undefined,
-): string => {
+const getHint = (value: Coordinate | null, isAtPosition: boolean): string => {
     if (!value) return 'Tap the map to place the pin'
-    const isAtPosition =
-        value.lat === position?.lat && value.lon === position.lon
-    return `${isAtPosition ? 'Your location' : 'Pin placed'} · tap the map or drag the pin`
+    return `${isAtPosition ? 'Your location' : 'Pin placed'} · tap or drag to move it`
 }
 
 /** A small map that stays centered on the pin. */
-const PinField: React.FC<PinFieldProps> = ({ value, error, onChange }) => {
+const PinField: React.FC<PinFieldProps> = ({
+    value,
+    error,
+    onChange,
+    onReset,
+}) => {
     const { defaultCamera } = useDependencies().map
     const origin = useAppSelector(selectOrigin)
     const position = useAppSelector(selectPosition)
     const mapRef = useRef<MapHandle>(null)
+    const [isExpanded, setIsExpanded] = useState(false)
     const center = value ?? origin
+    const { lat, lon } = center ?? {}
+    const isAtPosition =
+        value?.lat === position?.lat && value?.lon === position?.lon
 
     useEffect(() => {
-        if (center) mapRef.current?.moveCamera({ center, zoom: STREET_ZOOM })
-    }, [center])
+        if (lat !== undefined && lon !== undefined)
+            mapRef.current?.moveCamera({
+                center: { lat, lon },
+                zoom: STREET_ZOOM,
+            })
+    }, [lat, lon])
 
     return (
         <Stack gap={4}>
@@ -59,19 +71,43 @@ const PinField: React.FC<PinFieldProps> = ({ value, error, onChange }) => {
                     )}
                 </ThemedMap>
                 <AppText variant="caption" style={styles.hint}>
-                    {getHint(value, position)}
+                    {getHint(value, isAtPosition)}
                 </AppText>
+                <Stack gap={4} style={styles.buttons}>
+                    <RoundButton
+                        icon="arrow-expand"
+                        label="Open a larger map"
+                        isFloating
+                        onPress={() => setIsExpanded(true)}
+                    />
+                    {position && !isAtPosition && (
+                        <RoundButton
+                            icon="crosshairs-gps"
+                            label="Move the pin to my location"
+                            isFloating
+                            onPress={onReset ?? (() => onChange(position))}
+                        />
+                    )}
+                </Stack>
             </View>
             <FieldError message={error} />
+            {isExpanded && (
+                <PinMapModal
+                    value={value}
+                    onChange={onChange}
+                    onClose={() => setIsExpanded(false)}
+                />
+            )}
         </Stack>
     )
 }
 
 const styles = StyleSheet.create({
-    map: { height: 140, borderRadius: RADIUS.card, overflow: 'hidden' },
+    map: { height: 112, borderRadius: RADIUS.card, overflow: 'hidden' },
+    buttons: { position: 'absolute', top: 4, right: 4 },
     hint: {
         position: 'absolute',
-        top: 8,
+        bottom: 24,
         left: 8,
         paddingHorizontal: 8,
         paddingVertical: 2,

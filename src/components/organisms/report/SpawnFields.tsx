@@ -1,48 +1,31 @@
-import { type Control, Controller } from 'react-hook-form'
-import {
-    DESPAWN_CHOICES,
-    DESPAWN_RANGE,
-    type SpawnFormValues,
-} from '../../../utils/forms/spawn-form'
-import PinField from './PinField'
+import { DESPAWN_CHOICES, DESPAWN_RANGE } from '../../../utils/forms/spawn-form'
+import ReportField, { type ReportFieldsProps } from './ReportField'
 import React from 'react'
-import type { ReportDraft } from '../../../types/models'
 import SpawnStatsFields from './SpawnStatsFields'
 import SpeciesField from './SpeciesField'
 import TimeField from './TimeField'
-import { getFieldProps } from '../../../utils/forms/resolver'
 
-interface SpawnFieldsProps {
-    control: Control<SpawnFormValues, unknown, ReportDraft>
-}
-
-const SpawnFields: React.FC<SpawnFieldsProps> = ({ control }) => (
+const SpawnFields: React.FC<ReportFieldsProps> = ({ reportForm }) => (
     <>
-        <Controller
-            control={control}
-            name="coordinate"
-            render={state => <PinField {...getFieldProps(state)} />}
-        />
-        <Controller
-            control={control}
+        <ReportField
+            reportForm={reportForm}
             name="species"
-            render={state => (
-                <SpeciesField title="Species" {...getFieldProps(state)} />
-            )}
+            render={field => <SpeciesField title="Species" {...field} />}
         />
-        <Controller
-            control={control}
+        <ReportField
+            reportForm={reportForm}
             name="despawn"
-            render={state => (
+            render={field => (
                 <TimeField
                     title="Disappears in"
                     choices={DESPAWN_CHOICES}
                     range={DESPAWN_RANGE}
-                    {...getFieldProps(state)}
+                    reportedAt={reportForm.reportedAt}
+                    {...field}
                 />
             )}
         />
-        <SpawnStatsFields control={control} />
+        <SpawnStatsFields reportForm={reportForm} />
     </>
 )
 

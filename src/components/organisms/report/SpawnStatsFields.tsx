@@ -1,104 +1,76 @@
-import { type Control, Controller, useWatch } from 'react-hook-form'
 import { IV_LABELS, listOptions } from '../../../utils/labels'
-import {
-    type SpawnFormValues,
-    parseSpawnStats,
-} from '../../../utils/forms/spawn-form'
-import AppText from '../../atoms/AppText'
+import ReportField, { type ReportFieldsProps } from './ReportField'
 import Card from '../../atoms/Card'
+import DerivedNumberInput from '../../molecules/DerivedNumberInput'
 import FieldError from '../../atoms/FieldError'
 import IvInput from '../../molecules/IvInput'
 import React from 'react'
-import type { ReportDraft } from '../../../types/models'
 import Stack from '../../atoms/Stack'
 import { StyleSheet } from 'react-native'
 import SwitchRow from '../../molecules/SwitchRow'
-import TextField from '../../molecules/TextField'
 import TitledGroup from '../../molecules/TitledGroup'
-
-interface SpawnStatsFieldsProps {
-    control: Control<SpawnFormValues, unknown, ReportDraft>
-}
+import { parseSpawnStats } from '../../../utils/forms/spawn-form'
 
 const NUMBER_FIELDS = [
     { name: 'level', label: 'Level', inputMode: 'decimal' },
     { name: 'cp', label: 'CP', inputMode: 'numeric' },
 ] as const
 
-const SpawnStatsFields: React.FC<SpawnStatsFieldsProps> = ({ control }) => {
-    const values = useWatch({ control }) as SpawnFormValues
-    const { stats } = parseSpawnStats(values)
-    const derivedField = NUMBER_FIELDS.find(
-        ({ name }) => values[name].trim() === '' && stats[name] !== undefined,
-    )
+const SpawnStatsFields: React.FC<ReportFieldsProps> = ({ reportForm }) => {
+    const { stats } = parseSpawnStats(reportForm.values)
     return (
         <TitledGroup title="Stats" note="optional">
-            <Card>
-                <Controller
-                    control={control}
+            <Card style={styles.card}>
+                <ReportField
+                    reportForm={reportForm}
                     name="ivs"
-                    rules={{ deps: ['cp'] }}
-                    render={({ field, fieldState }) => (
-                        <Stack gap={0}>
+                    render={({ value: ivs, error, onChange }) => (
+                        <>
                             {listOptions(IV_LABELS).map(
                                 ({ value: name, label }) => (
                                     <IvInput
                                         key={name}
                                         label={label}
-                                        value={field.value[name]}
+                                        value={ivs[name]}
                                         onChange={iv =>
-                                            field.onChange({
-                                                ...field.value,
-                                                [name]: iv,
-                                            })
+                                            onChange({ ...ivs, [name]: iv })
                                         }
                                     />
                                 ),
                             )}
-                            <FieldError message={fieldState.error?.message} />
-                        </Stack>
+                            <FieldError message={error} />
+                        </>
                     )}
                 />
                 <Stack isRow style={styles.numbers}>
-                    {NUMBER_FIELDS.map(({ name, label, inputMode }) => (
-                        <Controller
-                            key={name}
-                            control={control}
-                            name={name}
-                            rules={{ deps: ['cp'] }}
-                            render={({ field, fieldState }) => (
-                                <Stack isFlexible>
-                                    <TextField
-                                        ref={field.ref}
-                                        label={label}
-                                        inputMode={inputMode}
-                                        maxLength={8}
-                                        value={field.value}
-                                        error={fieldState.error?.message}
-                                        onChangeText={field.onChange}
-                                    />
-                                </Stack>
-                            )}
-                        />
+                    {NUMBER_FIELDS.map(({ name, ...inputProps }) => (
+                        <Stack key={name} isFlexible>
+                            <ReportField
+                                reportForm={reportForm}
+                                name={name}
+                                render={({ error, ...field }) => (
+                                    <Stack gap={4}>
+                                        <DerivedNumberInput
+                                            {...inputProps}
+                                            {...field}
+                                            derivedValue={stats[name]}
+                                            hasError={error !== undefined}
+                                        />
+                                        <FieldError message={error} />
+                                    </Stack>
+                                )}
+                            />
+                        </Stack>
                     ))}
                 </Stack>
-                {derivedField && (
-                    <AppText
-                        variant="secondary"
-                        color="info"
-                        aria-live="polite">
-                        {derivedField.label} {stats[derivedField.name]}, worked
-                        out for you
-                    </AppText>
-                )}
-                <Controller
-                    control={control}
+                <ReportField
+                    reportForm={reportForm}
                     name="weatherBoosted"
-                    render={({ field }) => (
+                    render={({ value, onChange }) => (
                         <SwitchRow
                             label="Weather boosted"
-                            value={field.value}
-                            onChange={field.onChange}
+                            value={value}
+                            onChange={onChange}
                         />
                     )}
                 />
@@ -107,6 +79,9 @@ const SpawnStatsFields: React.FC<SpawnStatsFieldsProps> = ({ control }) => {
     )
 }
 
-const styles = StyleSheet.create({ numbers: { alignItems: 'flex-start' } })
+const styles = StyleSheet.create({
+    card: { paddingVertical: 4, gap: 4 },
+    numbers: { alignItems: 'flex-start' },
+})
 
 export default SpawnStatsFields

@@ -3,6 +3,7 @@ import Card from '../../atoms/Card'
 import Icon from '../../atoms/Icon'
 import ListRow from '../../molecules/ListRow'
 import ObjectAvatar from '../../atoms/ObjectAvatar'
+import RoundButton from '../../atoms/RoundButton'
 import type { Species } from '../../../types/species'
 import SpeciesPickerModal from '../SpeciesPickerModal'
 import TitledGroup from '../../molecules/TitledGroup'
@@ -16,6 +17,8 @@ interface SpeciesFieldProps {
     error?: string
     isEligible?: (species: Species) => boolean
     onChange: (species: Species) => void
+    /** Makes the species removable. */
+    onClear?: () => void
 }
 
 const SpeciesField: React.FC<SpeciesFieldProps> = ({
@@ -25,8 +28,10 @@ const SpeciesField: React.FC<SpeciesFieldProps> = ({
     error,
     isEligible,
     onChange,
+    onClear,
 }) => {
     const [isPickerOpen, setIsPickerOpen] = useState(false)
+    const isClearable = value !== null && onClear !== undefined
     return (
         <TitledGroup title={title} note={note} error={error}>
             <Card isFlush>
@@ -40,13 +45,22 @@ const SpeciesField: React.FC<SpeciesFieldProps> = ({
                                     value.id,
                                     value.form,
                                 )}
-                                size={40}
+                                size={36}
                             />
                         ) : (
                             <Icon name="magnify" />
                         )
                     }
-                    trailing={<Icon name="chevron-right" />}
+                    trailing={!isClearable && <Icon name="chevron-right" />}
+                    action={
+                        isClearable && (
+                            <RoundButton
+                                icon="close"
+                                label={`Remove ${value.name}`}
+                                onPress={onClear}
+                            />
+                        )
+                    }
                     onPress={() => setIsPickerOpen(true)}
                 />
             </Card>

@@ -2,13 +2,14 @@ import {
     type MinuteRange,
     type RelativeTimeChoice,
     type TimeChoice,
+    getTimeBounds,
     resolveTimeChoice,
 } from '../../../utils/forms/time-choice'
+import React, { useState } from 'react'
 import { formatClockTime, formatMinutes } from '../../../utils/format'
 import Card from '../../atoms/Card'
 import ChoiceChip from '../../atoms/ChoiceChip'
 import { MINUTE_MS } from '../../../domain/time'
-import React from 'react'
 import Stack from '../../atoms/Stack'
 import { StyleSheet } from 'react-native'
 import TitledGroup from '../../molecules/TitledGroup'
@@ -19,7 +20,9 @@ interface TimeFieldProps {
     title: string
     choices: RelativeTimeChoice[]
     range: MinuteRange
-    value: TimeChoice
+    /** During an edit, the time from which range counts. */
+    reportedAt?: number
+    value: TimeChoice | null
     error?: string
     onChange: (value: TimeChoice) => void
 }
@@ -31,13 +34,27 @@ const TimeField: React.FC<TimeFieldProps> = ({
     title,
     choices,
     range,
+    reportedAt,
     value,
     error,
     onChange,
 }) => {
     const { getServerTime, dependencies } = useRuntime()
     const { dark } = useAppTheme()
+    const [isPickerOpen, setIsPickerOpen] = useState(false)
     const now = getServerTime()
+    const bounds = getTimeBounds(range, now, reportedAt)
+    const validChoices = choices.filter(
+        choice => resolveTimeChoice(choice, now) <= bounds.maximum,
+    )
+
+    const togglePicker = (): void => {
+        if (value?.kind === 'exact') return setIsPickerOpen(!isPickerOpen)
+        const time = resolveTimeChoice(value ?? choices[0], getServerTime())
+        onChange({ kind: 'exact', time: Math.min(time, bounds.maximum) })
+        setIsPickerOpen(true)
+    }
+
     return (
         <TitledGroup title={title} error={error}>
             <Stack
@@ -46,13 +63,13 @@ const TimeField: React.FC<TimeFieldProps> = ({
                 gap={6}
                 role="radiogroup"
                 aria-label={title}>
-                {choices.map(choice => (
+                {validChoices.map(choice => (
                     <ChoiceChip
                         key={getLabel(choice)}
                         role="radio"
                         label={getLabel(choice)}
                         isSelected={
-                            value.kind === 'relative' &&
+                            value?.kind === 'relative' &&
                             getLabel(value) === getLabel(choice)
                         }
                         onPress={() => onChange(choice)}
@@ -63,26 +80,20 @@ const TimeField: React.FC<TimeFieldProps> = ({
                     icon="clock-outline"
                     accessibilityLabel="Exact time"
                     label={
-                        value.kind === 'exact'
+                        value?.kind === 'exact'
                             ? formatClockTime(value.time)
                             : undefined
                     }
-                    isSelected={value.kind === 'exact'}
-                    onPress={() =>
-                        onChange({
-                            kind: 'exact',
-                            time: resolveTimeChoice(value, getServerTime()),
-                        })
-                    }
+                    isSelected={value?.kind === 'exact'}
+                    onPress={togglePicker}
                 />
             </Stack>
-            {value.kind === 'exact' && (
+            {isPickerOpen && value?.kind === 'exact' && (
                 <Card style={styles.picker}>
                     <dependencies.DatePicker
                         accessibilityLabel={`${title}, exact time`}
                         value={value.time}
-                        minimum={now + range.minMinutes * MINUTE_MS}
-                        maximum={now + range.maxMinutes * MINUTE_MS}
+                        {...bounds}
                         isDark={dark}
                         onChange={time => onChange({ kind: 'exact', time })}
                     />
