@@ -28,6 +28,7 @@ export interface Cluster extends Coordinate {
 }
 
 export interface VisibleMarkers {
+    /** Raids first, so that their labels, which hold a timer, get room before others. */
     items: MapItem[]
     clusters: Cluster[]
 }
@@ -121,5 +122,10 @@ export const getVisibleMarkers = (
     const activeCount = addMarkers(active, MAX_ACTIVE_MARKER_COUNT)
     if (activeCount === 0 || region.zoom >= MIN_IDLE_ZOOM)
         addMarkers(idle, MAX_MARKER_COUNT - activeCount)
+    markers.items.sort(
+        (first, second) =>
+            Number(second.featured?.type === 'raid') -
+            Number(first.featured?.type === 'raid'),
+    )
     return markers
 }

@@ -20,8 +20,12 @@ export interface LabeledMarker extends Coordinate {
     labelWidth: number
 }
 
+/** Label widths are upper estimates and corners are rounded, so boxes may overlap this much. */
+const OVERLAP_TOLERANCE = 6
+
 const isOverlapping = (first: Box, second: Box): boolean =>
-    2 * Math.abs(first.x - second.x) < first.width + second.width &&
+    2 * Math.abs(first.x - second.x) <
+        first.width + second.width - 2 * OVERLAP_TOLERANCE &&
     2 * Math.abs(first.y - second.y) < first.height + second.height
 
 /** Returns the ids of the markers whose label, centered below them, covers no marker or earlier label. */

@@ -65,6 +65,9 @@ export const useMapCamera = (): MapCameraControl => {
     const activeArea = useAppSelector(selectActiveArea)
     const focus = useAppSelector(state => state.session.mapFocus)
     const isPannedAway = useAppSelector(state => state.session.isPannedAway)
+    const storedZoom = useAppSelector(
+        state => state.viewport.camera?.zoom ?? STREET_ZOOM,
+    )
     const hasScanShape = useAppSelector(
         state => selectScanShape(state) !== undefined,
     )
@@ -85,10 +88,7 @@ export const useMapCamera = (): MapCameraControl => {
     const centerOn = (center: Coordinate): void => {
         const camera = {
             center,
-            zoom:
-                region && region.zoom >= MIN_KEPT_ZOOM
-                    ? region.zoom
-                    : STREET_ZOOM,
+            zoom: storedZoom >= MIN_KEPT_ZOOM ? storedZoom : STREET_ZOOM,
         }
         storeCamera(camera)
         moveCamera(camera)

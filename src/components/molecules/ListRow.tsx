@@ -1,7 +1,7 @@
+import { StyleSheet, View } from 'react-native'
 import AppText from '../atoms/AppText'
 import React from 'react'
 import Stack from '../atoms/Stack'
-import { StyleSheet } from 'react-native'
 import Touchable from '../atoms/Touchable'
 
 interface ListRowProps {
@@ -31,7 +31,7 @@ const ListRow: React.FC<ListRowProps> = ({
         <>
             {leading}
             <Stack gap={0} isFlexible>
-                <Stack isRow isWrapping gap={0} style={styles.titleLine}>
+                <View style={styles.titleLine}>
                     <AppText
                         variant="rowTitle"
                         numberOfLines={2}
@@ -39,7 +39,7 @@ const ListRow: React.FC<ListRowProps> = ({
                         {title}
                     </AppText>
                     {tags}
-                </Stack>
+                </View>
                 {subtitle ? (
                     <AppText
                         variant="secondary"
@@ -62,7 +62,7 @@ const ListRow: React.FC<ListRowProps> = ({
                     {content}
                 </Touchable>
             ) : (
-                <Stack style={styles.row}>{content}</Stack>
+                <View style={styles.row}>{content}</View>
             )}
             {action}
         </Stack>
@@ -79,7 +79,13 @@ const styles = StyleSheet.create({
         paddingHorizontal: 12,
         paddingVertical: 10,
     },
-    titleLine: { columnGap: 6 },
+    titleLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 5,
+        rowGap: 2,
+    },
     title: { flexShrink: 1 },
 })
 

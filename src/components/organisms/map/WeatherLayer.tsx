@@ -32,7 +32,7 @@ const WeatherLayer: React.FC<WeatherLayerProps> = ({ tokens, onSelect }) => {
                     token={s2L10}
                     strokeColor={WEATHER_COLORS[condition]}
                     strokeWidth={2}
-                    fillColor={applyOpacity(WEATHER_COLORS[condition], 0.16)}
+                    fillColor={applyOpacity(WEATHER_COLORS[condition], 0.1)}
                 />
             ))}
             {reports.slice(0, MAX_WEATHER_MARKER_COUNT).map(report => (
