@@ -1,6 +1,5 @@
 import type { Coordinate, Place } from '../types/models'
-import { calculateDistanceM, wrapLongitude } from './geometry'
-import type { Bounds } from '../types/geometry'
+import { calculateDistanceM } from './geometry'
 
 /** Lower case without accents, punctuation or spaces, in any script. */
 const normalizeName = (text: string): string =>
@@ -27,17 +26,3 @@ export const sortPlacesByDistance = (
         .map(place => ({ place, distanceM: calculateDistanceM(origin, place) }))
         .sort((first, second) => first.distanceM - second.distanceM)
         .map(({ place }) => place)
-
-export const listPlacesInBounds = (
-    places: Place[],
-    { west, south, east, north }: Bounds,
-): Place[] =>
-    places.filter(place => {
-        const lon = wrapLongitude(place.lon, (west + east) / 2)
-        return (
-            place.lat >= south &&
-            place.lat <= north &&
-            lon >= west &&
-            lon <= east
-        )
-    })

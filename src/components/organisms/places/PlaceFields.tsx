@@ -4,21 +4,17 @@ import type {
     PlaceDraft,
     PlaceFormValues,
 } from '../../../utils/forms/place-form'
-import ChipGroup from '../../molecules/ChipGroup'
 import ExistingPlaces from './ExistingPlaces'
-import { PLACE_ICONS } from '../../../theme/icons'
 import PinField from '../report/PinField'
 import type { Place } from '../../../types/models'
 import React from 'react'
+import SegmentedControl from '../../molecules/SegmentedControl'
 import TextField from '../../molecules/TextField'
 import TitledGroup from '../../molecules/TitledGroup'
 import { getFieldProps } from '../../../utils/forms/resolver'
 import { toSingleLine } from '../../../utils/forms/single-line'
 
-const KIND_OPTIONS = listOptions(PLACE_KIND_LABELS).map(option => ({
-    ...option,
-    icon: PLACE_ICONS[option.value],
-}))
+const KIND_OPTIONS = listOptions(PLACE_KIND_LABELS)
 
 interface PlaceFieldsProps {
     control: Control<PlaceFormValues, unknown, PlaceDraft>
@@ -51,11 +47,11 @@ const PlaceFields: React.FC<PlaceFieldsProps> = ({
             name="kind"
             render={({ field }) => (
                 <TitledGroup title="Kind">
-                    <ChipGroup
+                    <SegmentedControl
                         label="Kind"
                         options={KIND_OPTIONS}
-                        selected={field.value}
-                        onPress={field.onChange}
+                        value={field.value}
+                        onChange={field.onChange}
                     />
                 </TitledGroup>
             )}

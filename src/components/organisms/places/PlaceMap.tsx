@@ -3,6 +3,7 @@ import type { MapCamera, MapRegion } from '../../../types/map'
 import { RADIUS, SCREEN_PADDING, TOUCH_TARGET } from '../../../theme/metrics'
 import React, { useState } from 'react'
 import { ScrollView, View } from 'react-native'
+import { calculateDistanceM, isInsideBounds } from '../../../domain/geometry'
 import {
     createThemedStyles,
     getFloatingStyle,
@@ -10,15 +11,14 @@ import {
 } from '../../../theme/themes'
 import AppText from '../../atoms/AppText'
 import type { CircleShape } from '../../../types/geometry'
-import PlaceMarker from './PlaceMarker'
+import ItemMarker from '../map/ItemMarker'
 import PlaceRow from './PlaceRow'
 import PositionMarker from '../map/PositionMarker'
 import ShapeOverlay from '../map/ShapeOverlay'
 import ThemedMap from '../map/ThemedMap'
-import { calculateDistanceM } from '../../../domain/geometry'
 import { calculateMetersPerPoint } from '../../../domain/map-camera'
 import { formatNumber } from '../../../utils/format'
-import { listPlacesInBounds } from '../../../domain/place-search'
+import { getPlaceAppearance } from '../../../theme/appearance'
 
 const MAX_MARKER_COUNT = 150
 const MAX_OVERLAPPING_COUNT = 10
@@ -77,7 +77,9 @@ const PlaceMap: React.FC<PlaceMapProps> = ({
     const { palette } = useAppTheme()
     const [bounds, setBounds] = useState<MapRegion['bounds']>()
     const [selectedId, setSelectedId] = useState<string>()
-    const visiblePlaces = bounds ? listPlacesInBounds(places, bounds) : []
+    const visiblePlaces = bounds
+        ? places.filter(place => isInsideBounds(place, bounds))
+        : []
     const selectedPlaces = listOverlappingPlaces(
         visiblePlaces,
         selectedId,
@@ -106,10 +108,14 @@ const PlaceMap: React.FC<PlaceMapProps> = ({
                 />
                 <PositionMarker />
                 {visiblePlaces.slice(0, MAX_MARKER_COUNT).map(place => (
-                    <PlaceMarker
+                    <ItemMarker
                         key={place.id}
-                        place={place}
-                        isSelected={place.id === selectedId}
+                        {...getPlaceAppearance(place)}
+                        id={place.id}
+                        lat={place.lat}
+                        lon={place.lon}
+                        accessibilityLabel={place.name}
+                        isSmall={place.id !== selectedId}
                         onSelect={setSelectedId}
                     />
                 ))}
