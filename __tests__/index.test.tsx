@@ -7,16 +7,29 @@ import { emitMapEvent, layOutMap } from './utils/native-map'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import React from 'react'
 
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'))
-jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'))
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'))
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest'),
+)
+jest.mock('react-native-device-info', () =>
+    require('react-native-device-info/jest/react-native-device-info-mock'),
+)
+jest.mock('react-native-notify-kit', () =>
+    require('react-native-notify-kit/jest-mock'),
+)
 
-const createNativeModule = methods => ({ addListener: jest.fn(), removeListeners: jest.fn(), ...methods })
+const createNativeModule = methods => ({
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    ...methods,
+})
 
 let locationStatus
 
 Object.assign(NativeModules, {
-    RNBackgroundFetch: createNativeModule({ configure: jest.fn(), stop: jest.fn() }),
+    RNBackgroundFetch: createNativeModule({
+        configure: jest.fn(),
+        stop: jest.fn(),
+    }),
     RNCGeolocation: createNativeModule({
         setConfiguration: jest.fn(),
         startObserving: jest.fn(),
@@ -66,7 +79,9 @@ it('registers the name that MainActivity and AppDelegate start', () => {
 
 it('gets from onboarding to the details of a react-native-maps marker', async () => {
     const server = createTestServer()
-    const spawn = await server.addReport(spawnFactory.build({ level: 20, ivAtk: 15, ivDef: 15, ivSta: 15 }))
+    const spawn = await server.addReport(
+        spawnFactory.build({ level: 20, ivAtk: 15, ivDef: 15, ivSta: 15 }),
+    )
     await openMapFromOnboarding(server.adapter)
 
     await press('button', 'Scan now')
@@ -76,7 +91,10 @@ it('gets from onboarding to the details of a react-native-maps marker', async ()
     fireEvent.press(marker, { stopPropagation: jest.fn() })
     await flushUpdates()
 
-    expect(marker.props.coordinate).toEqual({ latitude: spawn.lat, longitude: spawn.lon })
+    expect(marker.props.coordinate).toEqual({
+        latitude: spawn.lat,
+        longitude: spawn.lon,
+    })
     expect(screen.getByLabelText('CP 907')).toBeOnTheScreen()
     expect(NativeModules.RNHapticFeedback.trigger).toHaveBeenCalled()
 })

@@ -10,19 +10,22 @@ import { getVersion } from 'react-native-device-info'
 import { haptics } from './haptics'
 import { nativeMap } from './map/native-map'
 
-export const createNativeDependencies = (): AppDependencies => ({
-    map: nativeMap,
-    DatePicker: NativeDatePicker,
-    location: createLocationService(),
-    permissions: createPermissions(),
-    push: createPushService(),
-    connectivity: createConnectivity(),
-    haptics,
-    appInfo: {
-        version: getVersion(),
-        locale: Intl.DateTimeFormat().resolvedOptions().locale,
-    },
-    storage: AsyncStorage,
-    clock: { now: () => Date.now() },
-    api: getApiConfig(),
-})
+export const createNativeDependencies = (): AppDependencies => {
+    const api = getApiConfig()
+    return {
+        map: nativeMap,
+        DatePicker: NativeDatePicker,
+        location: createLocationService(),
+        permissions: createPermissions(),
+        push: createPushService({ storage: AsyncStorage, api }),
+        connectivity: createConnectivity(),
+        haptics,
+        appInfo: {
+            version: getVersion(),
+            locale: Intl.DateTimeFormat().resolvedOptions().locale,
+        },
+        storage: AsyncStorage,
+        clock: { now: () => Date.now() },
+        api,
+    }
+}
