@@ -29,17 +29,22 @@ export const useReportDrafts = (
         mutation,
         onSaved: report => {
             const submittedValues = form.getValues()
-            form.reset(getReportFormDefaults(report.type))
+            resetForm(getReportFormDefaults(report.type))
             onSaved(report, submittedValues)
         },
     })
-    const { form } = reportForm
+    const { form, errorScroll } = reportForm
+
+    const resetForm = (values: ReportFormValues): void => {
+        form.reset(values)
+        errorScroll.scrollRef.current?.scrollTo({ y: 0, animated: false })
+    }
 
     const openValues = (values: ReportFormValues): void => {
         const current = form.getValues()
         if (current.isEdited) inactiveDrafts.set(current.type, current)
         inactiveDrafts.delete(values.type)
-        form.reset(values)
+        resetForm(values)
         mutation.reset()
     }
 

@@ -30,7 +30,7 @@ const DeleteReportDialog: React.FC<DeleteReportDialogProps> = ({
     return (
         <DialogModal
             title="Delete this report?"
-            message={`Your report “${title}” will be removed for everyone. This can’t be undone.`}
+            message={`Your report “${title}” will be removed${report.isMerged ? ', and the one it was merged with stays' : ' for everyone'}. This can’t be undone.`}
             confirmLabel="Delete"
             isDestructive
             isLoading={isPending}

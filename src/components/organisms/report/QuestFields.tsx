@@ -13,7 +13,7 @@ import TitledGroup from '../../molecules/TitledGroup'
 type ItemGroup = keyof typeof QUEST_ITEM_GROUPS
 
 const ITEM_APPEARANCES: Record<ItemGroup, { icon: IconName; color: string }> = {
-    balls: { icon: 'circle-double', color: MARKER_COLORS.stop },
+    balls: { icon: 'bag-personal', color: MARKER_COLORS.stop },
     potions: { icon: 'bottle-tonic-plus', color: MARKER_COLORS.portal },
     revives: { icon: 'heart-plus', color: MARKER_COLORS.brand },
     berries: { icon: 'fruit-cherries', color: MARKER_COLORS.lure },

@@ -6,18 +6,14 @@ import {
 } from '../../../utils/forms/raid-form'
 import { RAID_TIERS, isMaxTier } from '../../../domain/raids'
 import ReportField, { type ReportFieldsProps } from './ReportField'
-import ChipGroup from '../../molecules/ChipGroup'
+import ChoiceChip from '../../atoms/ChoiceChip'
 import { RAID_TIER_LABELS } from '../../../utils/labels'
 import React from 'react'
 import SegmentedControl from '../../molecules/SegmentedControl'
 import SpeciesField from './SpeciesField'
+import Stack from '../../atoms/Stack'
 import TimeField from './TimeField'
 import TitledGroup from '../../molecules/TitledGroup'
-
-const TIER_OPTIONS = RAID_TIERS.map(value => ({
-    value,
-    label: RAID_TIER_LABELS[value],
-}))
 
 const RAID_TEXTS = {
     upcoming: 'Egg',
@@ -46,12 +42,28 @@ const RaidFields: React.FC<ReportFieldsProps> = ({ reportForm }) => {
                 name="tier"
                 render={({ value, onChange }) => (
                     <TitledGroup title="Tier">
-                        <ChipGroup
-                            label="Tier"
-                            options={TIER_OPTIONS}
-                            selected={value}
-                            onPress={onChange}
-                        />
+                        <Stack
+                            isRow
+                            isWrapping
+                            gap={6}
+                            role="radiogroup"
+                            aria-label="Tier">
+                            {RAID_TIERS.map(option => (
+                                <ChoiceChip
+                                    key={option}
+                                    role="radio"
+                                    label={RAID_TIER_LABELS[option].replace(
+                                        'Tier ',
+                                        '',
+                                    )}
+                                    accessibilityLabel={
+                                        RAID_TIER_LABELS[option]
+                                    }
+                                    isSelected={option === value}
+                                    onPress={() => onChange(option)}
+                                />
+                            ))}
+                        </Stack>
                     </TitledGroup>
                 )}
             />

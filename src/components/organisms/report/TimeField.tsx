@@ -51,7 +51,8 @@ const TimeField: React.FC<TimeFieldProps> = ({
     const togglePicker = (): void => {
         if (value?.kind === 'exact') return setIsPickerOpen(!isPickerOpen)
         const time = resolveTimeChoice(value ?? choices[0], getServerTime())
-        onChange({ kind: 'exact', time: Math.min(time, bounds.maximum) })
+        const wholeMinute = Math.round(time / MINUTE_MS) * MINUTE_MS
+        onChange({ kind: 'exact', time: Math.min(wholeMinute, bounds.maximum) })
         setIsPickerOpen(true)
     }
 
@@ -81,7 +82,7 @@ const TimeField: React.FC<TimeFieldProps> = ({
                     accessibilityLabel="Exact time"
                     label={
                         value?.kind === 'exact'
-                            ? formatClockTime(value.time)
+                            ? `${value.isEstimate ? '~' : ''}${formatClockTime(value.time)}`
                             : undefined
                     }
                     isSelected={value?.kind === 'exact'}
