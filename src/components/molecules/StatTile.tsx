@@ -3,6 +3,8 @@ import Card from '../atoms/Card'
 import React from 'react'
 import { StyleSheet } from 'react-native'
 
+const MAX_LARGE_VALUE_LENGTH = 5
+
 interface StatTileProps {
     label: string
     /** Text, or an icon that label explains. */
@@ -17,7 +19,12 @@ const StatTile: React.FC<StatTileProps> = ({ label, value }) => (
         aria-label={typeof value === 'string' ? `${label} ${value}` : label}
         style={styles.tile}>
         {typeof value === 'string' ? (
-            <AppText variant="value">{value}</AppText>
+            <AppText
+                variant={
+                    value.length > MAX_LARGE_VALUE_LENGTH ? 'strong' : 'value'
+                }>
+                {value}
+            </AppText>
         ) : (
             value
         )}
