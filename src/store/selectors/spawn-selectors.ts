@@ -3,16 +3,10 @@ import { analyzeSpawn, getGuaranteedRank } from '../../domain/spawn-analysis'
 import { getWeatherBoost, indexWeatherByCell } from '../../domain/weather-boost'
 import type { FilterSet } from '../../types/filters'
 import type { Spawn } from '../../types/models'
+import type { SpawnHighlights } from '../../types/spawn-highlights'
 import { createSelector } from '@reduxjs/toolkit'
 import { selectFilters } from '../slices/filters-slice'
 import { selectReports } from './feed-selectors'
-
-export interface SpawnHighlights {
-    isPerfect: boolean
-    isBoosted: boolean
-    /** The best reachable rank, if it is 100 or better or passes the league filter. evolutionName is absent for the species itself. */
-    bestRank?: { rank: number; evolutionName?: string }
-}
 
 export const selectWeatherByCell = createSelector(
     [selectReports],

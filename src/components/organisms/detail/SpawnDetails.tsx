@@ -43,7 +43,7 @@ const describeMissingStats = ({
             : `At this level its CP is ${formatRange(calculateCp(species, ZERO_IVS, level), calculateCp(species, PERFECT_IVS, level))}, depending on its IVs.`
     }
     return level === undefined && possibleLevels.length > 0
-        ? `At this CP it is level ${formatRange(possibleLevels[0], possibleLevels[possibleLevels.length - 1])}, depending on its IVs.`
+        ? `At this CP it is level ${formatRange(possibleLevels[0], possibleLevels[possibleLevels.length - 1])}.`
         : 'No IVs match these numbers, so the report may have a typo.'
 }
 

@@ -47,7 +47,7 @@ const buildRankCell = (leagueRank: LeagueRank): LeagueCell => {
 /** The ranks of ivs for species and its evolutions; without ivs, the IVs of rank 1. */
 const SpawnRanks: React.FC<SpawnRanksProps> = ({ species, ivs, level }) => (
     <LeagueTable
-        title={ivs ? 'PvP rank' : 'Best IVs for PvP'}
+        title={ivs ? 'PvP rank' : 'Rank 1 IVs to look for'}
         footnote="Power up to the level and CP shown."
         rows={listEvolutionLine(species)}
         getCell={(stage, league) => {
