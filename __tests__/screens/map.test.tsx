@@ -334,7 +334,7 @@ describe('markers', () => {
         await launchAndScan({ reports: [spawnFactory.build()] })
         const load = jest.spyOn(Supercluster.prototype, 'load')
 
-        await panMap(moveFromOrigin(200), 17)
+        await panMap(moveFromOrigin(200))
 
         expect(load).not.toHaveBeenCalled()
     })

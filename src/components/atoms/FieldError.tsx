@@ -1,12 +1,17 @@
+import React, { useEffect } from 'react'
 import AppText from './AppText'
-import React from 'react'
+import { announceOnIos } from '../../utils/announce'
 
 interface FieldErrorProps {
     message: string | undefined
 }
 
-const FieldError: React.FC<FieldErrorProps> = ({ message }) =>
-    message ? (
+const FieldError: React.FC<FieldErrorProps> = ({ message }) => {
+    useEffect(() => {
+        if (message) announceOnIos(message)
+    }, [message])
+
+    return message ? (
         <AppText
             variant="secondary"
             color="error"
@@ -15,5 +20,6 @@ const FieldError: React.FC<FieldErrorProps> = ({ message }) =>
             {message}
         </AppText>
     ) : null
+}
 
 export default FieldError

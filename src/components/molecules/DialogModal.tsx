@@ -1,6 +1,5 @@
 import {
     KeyboardAvoidingView,
-    Modal,
     Pressable,
     ScrollView,
     StyleSheet,
@@ -8,6 +7,7 @@ import {
 } from 'react-native'
 import { RADIUS, SCREEN_PADDING } from '../../theme/metrics'
 import AppText from '../atoms/AppText'
+import ModalLayer from '../atoms/ModalLayer'
 import PillButton from '../atoms/PillButton'
 import React from 'react'
 import Stack from '../atoms/Stack'
@@ -24,7 +24,7 @@ interface DialogModalProps extends React.PropsWithChildren {
     onCancel: () => void
 }
 
-/** Open while mounted. It is a native modal, so it also appears above a sheet that contains it. */
+/** Open while mounted. */
 const DialogModal: React.FC<DialogModalProps> = ({
     title,
     message,
@@ -41,13 +41,7 @@ const DialogModal: React.FC<DialogModalProps> = ({
         if (!isLoading) onCancel()
     }
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            aria-label={title}
-            onRequestClose={dismissDialog}>
+        <ModalLayer label={title} onRequestClose={dismissDialog}>
             <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
                 <Pressable
                     accessible={false}
@@ -84,7 +78,7 @@ const DialogModal: React.FC<DialogModalProps> = ({
                     </Stack>
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </ModalLayer>
     )
 }
 

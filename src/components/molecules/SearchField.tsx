@@ -21,7 +21,7 @@ const SearchField: React.FC<SearchFieldProps> = ({
     onSubmit,
 }) => {
     const styles = useStyles()
-    const { palette } = useAppTheme()
+    const { palette, dark } = useAppTheme()
     return (
         <View style={styles.field}>
             <Icon name="magnify" color={palette.textMuted} />
@@ -32,6 +32,7 @@ const SearchField: React.FC<SearchFieldProps> = ({
                 placeholderTextColor={palette.textMuted}
                 value={value}
                 autoFocus={autoFocus}
+                keyboardAppearance={dark ? 'dark' : 'light'}
                 autoCorrect={false}
                 autoCapitalize="none"
                 enterKeyHint="search"

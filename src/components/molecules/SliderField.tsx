@@ -33,7 +33,8 @@ const SliderField: React.FC<SliderFieldProps> = ({
                 <AppText variant="strong">{valueText}</AppText>
             </Stack>
             <Slider
-                aria-label={label}
+                accessibilityLabel={label}
+                accessibilityValue={{ text: valueText }}
                 aria-valuenow={value}
                 aria-valuemin={minimum}
                 aria-valuemax={maximum}

@@ -1,10 +1,10 @@
 import { TextInput, type TextInputProps } from 'react-native-paper'
+import { createThemedStyles, useAppTheme } from '../../theme/themes'
 import FieldError from '../atoms/FieldError'
 import type { TextInput as NativeTextInput } from 'react-native'
 import { RADIUS } from '../../theme/metrics'
 import React from 'react'
 import Stack from '../atoms/Stack'
-import { createThemedStyles } from '../../theme/themes'
 
 interface TextFieldProps extends Omit<
     TextInputProps,
@@ -21,11 +21,13 @@ const TextField: React.FC<TextFieldProps> = ({
     ...inputProps
 }) => {
     const styles = useStyles()
+    const { dark } = useAppTheme()
     return (
         <Stack gap={4}>
             <TextInput
                 mode="outlined"
                 dense
+                keyboardAppearance={dark ? 'dark' : 'light'}
                 label={label}
                 accessibilityLabel={label}
                 error={Boolean(error)}

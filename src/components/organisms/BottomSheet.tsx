@@ -6,6 +6,7 @@ import { RADIUS, SCREEN_PADDING } from '../../theme/metrics'
 import React, { useEffect, useRef } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import AppText from '../atoms/AppText'
+import { InsideModalContext } from '../atoms/ModalLayer'
 import { ToastOutlet } from './ToastProvider'
 import { createThemedStyles } from '../../theme/themes'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -46,32 +47,34 @@ const BottomSheet: React.FC<BottomSheetProps> = ({
             ExtraOverlayComponent={<ToastOutlet />}
             containerStyle={styles.sheet}
             indicatorStyle={styles.indicator}>
-            <View
-                role="region"
-                aria-label={label}
-                onAccessibilityEscape={onClose}
-                style={[
-                    styles.body,
-                    { maxHeight: height * MAX_HEIGHT_FRACTION },
-                ]}>
-                {title && (
-                    <AppText
-                        variant="sheetTitle"
-                        role="heading"
-                        style={styles.header}>
-                        {title}
-                    </AppText>
-                )}
-                {header && <View style={styles.header}>{header}</View>}
-                <ScrollView
-                    tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                    style={styles.body}>
-                    {children}
-                </ScrollView>
-                {footer && <View style={styles.footer}>{footer}</View>}
-            </View>
+            <InsideModalContext value>
+                <View
+                    role="region"
+                    aria-label={label}
+                    onAccessibilityEscape={onClose}
+                    style={[
+                        styles.body,
+                        { maxHeight: height * MAX_HEIGHT_FRACTION },
+                    ]}>
+                    {title && (
+                        <AppText
+                            variant="sheetTitle"
+                            role="heading"
+                            style={styles.header}>
+                            {title}
+                        </AppText>
+                    )}
+                    {header && <View style={styles.header}>{header}</View>}
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                        style={styles.body}>
+                        {children}
+                    </ScrollView>
+                    {footer && <View style={styles.footer}>{footer}</View>}
+                </View>
+            </InsideModalContext>
         </ActionSheet>
     )
 }

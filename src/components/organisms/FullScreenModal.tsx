@@ -1,4 +1,4 @@
-import { Modal } from 'react-native'
+import ModalLayer from '../atoms/ModalLayer'
 import React from 'react'
 import ScreenFrame from '../molecules/ScreenFrame'
 import { ToastOutlet } from './ToastProvider'
@@ -13,15 +13,10 @@ const FullScreenModal: React.FC<FullScreenModalProps> = ({
     onClose,
     ...frameProps
 }) => (
-    <Modal
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType="fade"
-        aria-label={frameProps.title}
-        onRequestClose={onClose}>
+    <ModalLayer label={frameProps.title} onRequestClose={onClose}>
         <ScreenFrame {...frameProps} onBack={onClose} />
         <ToastOutlet />
-    </Modal>
+    </ModalLayer>
 )
 
 export default FullScreenModal

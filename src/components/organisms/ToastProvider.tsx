@@ -10,10 +10,12 @@ import React, {
 import { type Toast, ToastContext } from '../../context/toast-context'
 import { Snackbar } from 'react-native-paper'
 import { StyleSheet } from 'react-native'
+import { announceOnIos } from '../../utils/announce'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 const TOAST_DURATION_MS = 4000
 const ACTION_TOAST_DURATION_MS = 8000
+const TOP_CONTROLS_HEIGHT = 52
 
 interface OutletState {
     toast?: Toast & { key: number }
@@ -55,17 +57,14 @@ export const ToastOutlet: React.FC = () => {
     )
 }
 
-const TOP_CONTROLS_HEIGHT = 52
-
 const ToastProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
     const [toast, setToast] = useState<OutletState['toast']>()
     const [outletIds, setOutletIds] = useState<string[]>([])
 
-    const showToast = useCallback(
-        (next: Toast) =>
-            setToast(current => ({ ...next, key: (current?.key ?? 0) + 1 })),
-        [],
-    )
+    const showToast = useCallback((next: Toast) => {
+        announceOnIos(next.message)
+        setToast(current => ({ ...next, key: (current?.key ?? 0) + 1 }))
+    }, [])
     const dismissToast = useCallback(() => setToast(undefined), [])
     const registerOutlet = useCallback((id: string) => {
         setOutletIds(ids => [...ids, id])
