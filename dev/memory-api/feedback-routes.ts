@@ -14,7 +14,13 @@ export const feedbackRoutes = [
     defineRoute(
         'post',
         '/flags',
-        ({ store, device, now, body: { targetType, targetId, reason } }) => {
+        ({
+            store,
+            device,
+            now,
+            setStatus,
+            body: { targetType, targetId, reason },
+        }) => {
             assertNotBlocked(device)
             const reports = selectLiveObjectReports(
                 store.listObjectReports(targetId),
@@ -33,7 +39,7 @@ export const feedbackRoutes = [
                 store.flags.push({
                     reportId: report.id,
                     deviceId: device.id,
-                    reason,
+                    reason: reason.trim(),
                     isDismissed: false,
                     createdAt: now,
                 })
@@ -41,6 +47,7 @@ export const feedbackRoutes = [
             }
             const isHidden = isHiddenByFlag(previousFlags, device)
             if (isHidden) store.setHidden(reports, { isHidden })
+            setStatus(201)
             return { isHidden, mapUpdate: store.getMapUpdate(reports, device) }
         },
     ),

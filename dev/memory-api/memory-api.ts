@@ -31,7 +31,7 @@ export interface MemoryApi {
 const handleRequest = (
     store: MemoryStore,
     { method, url = '', params, data, headers }: InternalAxiosRequestConfig,
-): { status: number; data: unknown } => {
+): { status: number; data: string; retryAfter?: number } => {
     try {
         const route = ROUTES.find(
             candidate =>
@@ -42,7 +42,9 @@ const handleRequest = (
             throw new ApiError('not_found', `no ${method} route matches ${url}`)
         store.runJobs()
         const device = store.identifyDevice(String(headers['X-Device-Id']))
+        let status = 200
         const request = {
+            setStatus: (value: number) => (status = value),
             store,
             device,
             now: store.getTime(),
@@ -52,11 +54,15 @@ const handleRequest = (
         }
         const result = route.handle(request as never)
         return result
-            ? { status: 200, data: JSON.stringify(result) }
+            ? { status, data: JSON.stringify(result) }
             : { status: 204, data: '' }
     } catch (error) {
         if (!(error instanceof ApiError)) throw error
-        return { status: error.statusCode, data: JSON.stringify(error.body) }
+        return {
+            status: error.statusCode,
+            data: JSON.stringify(error.body),
+            retryAfter: error.body.retryAfter,
+        }
     }
 }
 
@@ -67,11 +73,13 @@ export const createMemoryApi = (getTime: () => number): MemoryApi => {
     return {
         store,
         adapter: async config => {
+            const { retryAfter, ...result } = handleRequest(store, config)
             const headers = {
+                ...(retryAfter && { 'retry-after': String(retryAfter) }),
                 'x-server-time': new Date(getTime()).toISOString(),
             }
             const response = {
-                ...handleRequest(store, config),
+                ...result,
                 statusText: '',
                 headers,
                 config,

@@ -55,8 +55,7 @@ export class MemoryStore {
     places: Place[] = []
     /** Oldest first. */
     reports: StoredReport[] = []
-    flags: (Flag & { reportId: string; reason: string; createdAt: number })[] =
-        []
+    flags: Flag[] = []
     confirmations: Confirmation[] = []
 
     constructor(readonly getTime: () => number) {}

@@ -3,6 +3,7 @@ import {
     assertBlockable,
     assertDecidable,
     assertModerator,
+    describeOpenFlags,
     getRevision,
     selectEntryReports,
 } from '../../server/src/rules/moderation.ts'
@@ -45,12 +46,7 @@ const buildReportEntry = (
         place: store.findPlace(getPlaceId(report.input)),
         isHidden: report.isHidden,
         revision: getRevision(objectReports),
-        flags: store.flags
-            .filter(flag => flag.reportId === report.id && !flag.isDismissed)
-            .map(({ reason, createdAt }) => ({
-                reason,
-                createdAt: formatTime(createdAt),
-            })),
+        flags: describeOpenFlags(objectReports, store.flags),
     }
 }
 
@@ -119,8 +115,14 @@ const decidePlace = (
         decision === 'block-reporter' ? findSuggester(store, place) : undefined
     const reports = suggester ? blockDevice(store, suggester, moderator) : []
     decideReports(store, reports, { isHidden: true })
+    const placeReports = store.reports.filter(
+        report => getPlaceId(report.input) === place.id,
+    )
     removePlace(store, place.id)
-    const mapUpdate = store.getMapUpdate(reports, moderator)
+    const mapUpdate = store.getMapUpdate(
+        [...reports, ...placeReports],
+        moderator,
+    )
     return { ...mapUpdate, staleIds: [place.id, ...mapUpdate.staleIds] }
 }
 

@@ -78,19 +78,24 @@ export const placeRoutes = [
         }
     }),
 
-    defineRoute('post', '/place-suggestions', ({ store, device, body }) => {
-        if (device.submissions.some(({ id }) => id === body.id))
-            return store.getPlace(body.id)
-        assertNotBlocked(device)
-        store.recordSubmission(device, {
-            id: body.id,
-            kind: 'report',
-            targetId: body.id,
-        })
-        return Object.assign(addPlace(store, body.id, body), {
-            isUnconfirmed: true,
-        })
-    }),
+    defineRoute(
+        'post',
+        '/place-suggestions',
+        ({ store, device, body, setStatus }) => {
+            setStatus(201)
+            if (device.submissions.some(({ id }) => id === body.id))
+                return store.getPlace(body.id)
+            assertNotBlocked(device)
+            store.recordSubmission(device, {
+                id: body.id,
+                kind: 'report',
+                targetId: body.id,
+            })
+            return Object.assign(addPlace(store, body.id, body), {
+                isUnconfirmed: true,
+            })
+        },
+    ),
 
     defineRoute('get', '/places/{id}', ({ store, device, id }) => {
         assertModerator(device)
@@ -102,8 +107,9 @@ export const placeRoutes = [
         }
     }),
 
-    defineRoute('post', '/places', ({ store, device, body }) => {
+    defineRoute('post', '/places', ({ store, device, body, setStatus }) => {
         assertModerator(device)
+        setStatus(201)
         return (
             store.findPlace(body.id) ??
             addPlace(store, body.id ?? createUuid(), body)

@@ -66,19 +66,11 @@ const describeSavedReport = (
     mapUpdate: store.getMapUpdate(versions, device),
 })
 
-const saveReport = (store: MemoryStore, report: StoredReport): void => {
-    store.reports = [
-        ...store.reports.filter(({ id }) => id !== report.id),
-        report,
-    ].sort((first, second) => first.reportedAt - second.reportedAt)
-    queueAlerts(store, report)
-}
-
 export const reportRoutes = [
     defineRoute(
         'post',
         '/reports',
-        ({ store, device, now, body: { id, ...input } }) => {
+        ({ store, device, now, setStatus, body: { id, ...input } }) => {
             const submission = device.submissions.find(
                 stored => stored.id === id,
             )
@@ -102,7 +94,12 @@ export const reportRoutes = [
                 kind: 'report',
                 targetId: report.id,
             })
-            saveReport(store, report)
+            store.reports = [
+                ...store.reports.filter(other => other !== previous),
+                report,
+            ]
+            queueAlerts(store, report)
+            setStatus(201)
             return describeSavedReport(store, device, [report])
         },
     ),
@@ -124,7 +121,10 @@ export const reportRoutes = [
                     previous.reportedAt,
                 ),
             })
-            saveReport(store, report)
+            store.reports = store.reports.map(other =>
+                other === previous ? report : other,
+            )
+            queueAlerts(store, report)
             return describeSavedReport(store, device, [report, previous])
         },
     ),

@@ -22,6 +22,8 @@ export interface MemoryRequest<Operation> {
     id: string
     query: Query<Operation>
     body: JsonBody<Operation>
+    /** Replaces the default status: 200, or 204 without a result. */
+    setStatus: (status: number) => void
 }
 
 export interface Route {

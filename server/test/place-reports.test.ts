@@ -144,6 +144,17 @@ describe('a raid', () => {
         },
     )
 
+    it('is refused with a boss form but no boss', async () => {
+        expect(
+            getOutcome(
+                await reportAtNewPlace(
+                    'gym',
+                    raidFactory.build({ bossForm: 'Primal' }),
+                ),
+            ),
+        ).toBe('invalid_request')
+    })
+
     it('shows the boss that another device adds to the hatched egg', async () => {
         const placeId = await addPlaceId('gym')
         await server.addReport(raidFactory.build({ placeId }))

@@ -1,12 +1,16 @@
 import type { Device, ReportType, StoredReport } from './types.ts'
 import { ApiError } from './errors.ts'
 import { FLAG_COUNT_TO_HIDE } from './limits.ts'
+import { formatTime } from './time.ts'
 
 export type Decision = 'hide' | 'keep' | 'block-reporter'
 
 export interface Flag {
+    reportId: string
     deviceId: string
+    reason: string
     isDismissed: boolean
+    createdAt: number
 }
 
 const CONFIRMABLE_TYPES: ReportType[] = ['spawn', 'raid', 'quest', 'invasion']
@@ -98,6 +102,26 @@ export const selectEntryReports = (
             report.isHidden === target.isHidden &&
             (!target.isHidden || report.isQueued === target.isQueued),
     )
+
+/** Lists the open flags of an entry's reports, one per device. */
+export const describeOpenFlags = (
+    entryReports: StoredReport[],
+    flags: Flag[],
+): { reason: string; createdAt: string }[] => {
+    const flagByDeviceId = new Map(
+        flags
+            .filter(
+                flag =>
+                    !flag.isDismissed &&
+                    entryReports.some(report => report.id === flag.reportId),
+            )
+            .map(flag => [flag.deviceId, flag]),
+    )
+    return [...flagByDeviceId.values()].map(({ reason, createdAt }) => ({
+        reason,
+        createdAt: formatTime(createdAt),
+    }))
+}
 
 export const getRevision = (objectReports: StoredReport[]): number =>
     Math.max(...objectReports.map(report => report.revision))

@@ -28,6 +28,7 @@ const createInstance = async (clock, variables) => {
     }
     return {
         app,
+        context,
         logLines,
         pool: context.pool,
         transport: createTransport(CLIENT_ADDRESS),

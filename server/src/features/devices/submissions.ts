@@ -13,8 +13,23 @@ interface Submission {
     targetId: string
 }
 
-export const createIdConflict = (id: string): ApiError =>
+const IS_ID_UNUSED =
+    'NOT EXISTS (SELECT FROM reports WHERE id = $1) AND NOT EXISTS (SELECT FROM places WHERE id = $1)'
+
+const createIdConflict = (id: string): ApiError =>
     new ApiError('id_conflict', `id ${id} is already in use`)
+
+/** Reports and places share one id space, because a moderator's decision takes either. */
+export const assertIdUnused = async (
+    transaction: Transaction,
+    id: string,
+): Promise<void> => {
+    const { rowCount } = await transaction.query(
+        `SELECT WHERE NOT (${IS_ID_UNUSED})`,
+        [id],
+    )
+    if (rowCount !== 0) throw createIdConflict(id)
+}
 
 /** Returns the id of the row that the device's earlier submission with this id produced. */
 export const findSubmissionTarget = async (
@@ -48,7 +63,7 @@ export const recordSubmission = async (
     const { rowCount } = await transaction.query(
         `INSERT INTO submissions (id, device_id, kind, target_id, created_at)
          SELECT $1, $2, $3, $4, $5
-         WHERE NOT EXISTS (SELECT FROM reports WHERE id = $1) AND NOT EXISTS (SELECT FROM places WHERE id = $1)
+         WHERE ${IS_ID_UNUSED}
          ON CONFLICT DO NOTHING`,
         [id, deviceId, kind, targetId, new Date(now)],
     )

@@ -1,19 +1,13 @@
 import type { Database, Transaction } from '../../database/pool.ts'
 import type { Flag } from '../../rules/moderation.ts'
 
-export interface StoredFlag extends Flag {
-    reportId: string
-    reason: string
-    createdAt: Date
-}
-
 export const listFlags = async (
     database: Database,
     reportIds: string[],
-): Promise<StoredFlag[]> => {
-    const { rows } = await database.query<StoredFlag>(
+): Promise<Flag[]> => {
+    const { rows } = await database.query<Flag>(
         `SELECT report_id AS "reportId", device_id AS "deviceId", reason,
-                is_dismissed AS "isDismissed", created_at AS "createdAt"
+                is_dismissed AS "isDismissed", (extract(epoch FROM created_at) * 1000)::float8 AS "createdAt"
          FROM flags WHERE report_id = ANY($1) ORDER BY created_at`,
         [reportIds],
     )

@@ -5,13 +5,19 @@ import {
 } from '../../rules/moderation.ts'
 import type { Device, StoredReport } from '../../rules/types.ts'
 import { type MapUpdate, getMapUpdate } from '../reports/live-objects.ts'
-import { REPORT_COLUMNS, getReport, queryReports } from '../reports/queries.ts'
+import {
+    REPORT_COLUMNS,
+    getReport,
+    listUnendedReports,
+    queryReports,
+} from '../reports/queries.ts'
 import { type Transaction, lockKeys } from '../../database/pool.ts'
 import { editPlace, lockPlace, removePlace } from '../places/write-places.ts'
 import { findLastEditorId, findPlace } from '../places/queries.ts'
 import { lockDeviceIfExists, markDeviceBlocked } from '../devices/queries.ts'
 import { ApiError } from '../../rules/errors.ts'
 import { dismissFlags } from '../flags/queries.ts'
+import { getPlaceScopeKey } from '../../rules/resolve-report.ts'
 import { lockEntryReports } from '../reports/lock-object.ts'
 import { setReportsHidden } from './visibility.ts'
 
@@ -126,10 +132,15 @@ const decidePlace = async (
         ? await blockDevice(transaction, suggesterId, moderator, now)
         : []
     await decideReports(transaction, reports, { isHidden: true }, now)
+    const placeReports = await listUnendedReports(
+        transaction,
+        [getPlaceScopeKey(targetId)],
+        now,
+    )
     await removePlace(transaction, targetId)
     const mapUpdate = await getMapUpdate(
         transaction,
-        reports,
+        [...reports, ...placeReports],
         moderator.id,
         now,
     )

@@ -1,7 +1,11 @@
 import type { QueueEntry, QueuePage, QueueQuery } from './schemas.ts'
 import { buildObjectFields, mergeReports } from '../../rules/live-objects.ts'
+import {
+    describeOpenFlags,
+    getRevision,
+    selectEntryReports,
+} from '../../rules/moderation.ts'
 import { getPlacesOfReports, listPlacesById } from '../places/queries.ts'
-import { getRevision, selectEntryReports } from '../../rules/moderation.ts'
 import type { Database } from '../../database/pool.ts'
 import type { Static } from 'typebox'
 import { formatTime } from '../../rules/time.ts'
@@ -70,12 +74,10 @@ const buildEntries = async (
         database,
         rows.flatMap(row => row.mergeId ?? []),
     )
-    const flags = (
-        await listFlags(
-            database,
-            reports.map(report => report.id),
-        )
-    ).filter(flag => !flag.isDismissed)
+    const flags = await listFlags(
+        database,
+        reports.map(report => report.id),
+    )
     const placeById = await getPlacesOfReports(database, reports)
     const suggestedPlaces = await listPlacesById(
         database,
@@ -101,15 +103,6 @@ const buildEntries = async (
             const listedReport = reports.find(report => report.id === id)
             if (!listedReport || trust === null) return []
             const objectReports = selectEntryReports(listedReport, reports)
-            const flagByDeviceId = new Map(
-                flags
-                    .filter(flag =>
-                        objectReports.some(
-                            report => report.id === flag.reportId,
-                        ),
-                    )
-                    .map(flag => [flag.deviceId, flag]),
-            )
             return [
                 {
                     kind: 'report',
@@ -123,12 +116,7 @@ const buildEntries = async (
                     place: placeById.get(getPlaceId(listedReport.input)),
                     isHidden: listedReport.isHidden,
                     revision: getRevision(objectReports),
-                    flags: [...flagByDeviceId.values()].map(
-                        ({ reason, createdAt }) => ({
-                            reason,
-                            createdAt: formatTime(createdAt.getTime()),
-                        }),
-                    ),
+                    flags: describeOpenFlags(objectReports, flags),
                 },
             ]
         },

@@ -11,11 +11,12 @@ import {
     getRequiredPlaceKind,
     resolvePlace,
 } from '../../rules/places.ts'
-import { deletePlace, findPlace, getPlace, savePlaces } from './queries.ts'
 import {
+    assertIdUnused,
     findSubmissionTarget,
     recordSubmission,
 } from '../devices/submissions.ts'
+import { deletePlace, findPlace, getPlace, savePlaces } from './queries.ts'
 import { assertNotBlocked } from '../../rules/reports.ts'
 import { geography } from '../../geography.ts'
 import { getPlaceScopeKey } from '../../rules/resolve-report.ts'
@@ -63,8 +64,10 @@ export const createPlace = async (
     input: IdentifiedPlaceInput,
     now: number,
 ): Promise<Place> => {
+    await lockKeys(transaction, [getPlaceScopeKey(input.id)])
     const storedPlace = await findPlace(transaction, input.id)
     if (storedPlace) return storedPlace
+    await assertIdUnused(transaction, input.id)
     const place = resolvePlace(input.id, input, geography.getCellToken)
     await savePlaces(transaction, [place], moderatorId, now)
     return place

@@ -114,10 +114,19 @@ export const saveReports = async (
              place_id = excluded.place_id, lat = excluded.lat, lon = excluded.lon,
              scope_key = excluded.scope_key, merge_id = excluded.merge_id,
              input = excluded.input, derived = excluded.derived,
-             reported_at = excluded.reported_at, end_at = excluded.end_at,
-             sequence_number = CASE WHEN excluded.reported_at = reports.reported_at
-                 THEN reports.sequence_number ELSE excluded.sequence_number END`,
+             reported_at = excluded.reported_at, end_at = excluded.end_at`,
         [JSON.stringify(rows)],
+    )
+}
+
+/** Orders the report after every other report with the same reported_at. */
+export const renewSequenceNumber = async (
+    transaction: Transaction,
+    id: string,
+): Promise<void> => {
+    await transaction.query(
+        'UPDATE reports SET sequence_number = DEFAULT WHERE id = $1',
+        [id],
     )
 }
 

@@ -25,6 +25,7 @@ import {
     getReport,
     listMergedReports,
     lockReport,
+    renewSequenceNumber,
     saveReports,
 } from './queries.ts'
 import {
@@ -110,7 +111,9 @@ const combineWithExisting = async (
     const previous = (await listGroupReports(transaction, [report], now)).find(
         other => other.deviceId === report.deviceId,
     )
-    return previous ? applyRepeatedReport(previous, report) : report
+    if (!previous) return report
+    await renewSequenceNumber(transaction, previous.id)
+    return applyRepeatedReport(previous, report)
 }
 
 export const createReport = async (

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+    test: {
+        include: ['test/faults/**/*.test.ts'],
+        globalSetup: 'test/faults/global-setup.ts',
+        // The tests stop and restart one cluster.
+        fileParallelism: false,
+        testTimeout: 180_000,
+        hookTimeout: 120_000,
+    },
+})
