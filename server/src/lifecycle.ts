@@ -37,6 +37,8 @@ export const startServer = async (
     closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
         if (err) app.log.error({ err }, 'shutting down after an uncaught error')
         shutdown.abort()
+        // close() ends only idle connections. A busy one would stay open for keep-alive after its response.
+        app.server.keepAliveTimeout = 1
         await Promise.all([app.close(), jobs])
         await context.pool.end()
         await onStopped?.()

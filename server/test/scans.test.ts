@@ -10,9 +10,9 @@ import {
     spawnFactory,
     weatherFactory,
 } from './utils/factories.ts'
-import { MINUTE_MS } from '../src/rules/limits.ts'
 import { describe, expect, it } from 'vitest'
 import { expectSuccess, getOutcome } from './utils/test-device.ts'
+import { MINUTE_MS } from '../src/rules/limits.ts'
 import { geography } from '../src/geography.ts'
 import { gunzipSync } from 'node:zlib'
 import { resolvePlace } from '../src/rules/places.ts'
