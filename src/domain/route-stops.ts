@@ -1,25 +1,14 @@
-import type { Coordinate, LiveReport, ReportType } from '../types/models'
+import type { Coordinate, LiveReport } from '../types/models'
 import type { ResolvedStop, RouteStop } from '../types/routes'
 import type { Feed } from '../types/feed'
 import { calculateDistanceM } from './geometry'
+import { compareByPriority } from './map-items'
 import { getPlaceId } from './feed'
 
 export const MAX_ROUTE_STOPS = 10
 
-/** The reports that a player walks to. At one place, the earlier type sets the stop's timer. */
-const TARGET_TYPES: ReportType[] = [
-    'spawn',
-    'raid',
-    'invasion',
-    'quest',
-    'lure',
-]
-
-export const isRouteTarget = (report: LiveReport): boolean =>
-    TARGET_TYPES.includes(report.type)
-
-const compareTargetTypes = (first: LiveReport, second: LiveReport): number =>
-    TARGET_TYPES.indexOf(first.type) - TARGET_TYPES.indexOf(second.type)
+export const isRouteTarget = ({ type }: LiveReport): boolean =>
+    type !== 'gym' && type !== 'weather'
 
 /** Equal for two stops at the same place or spawn. */
 export const getStopKey = (stop: RouteStop): string =>
@@ -41,7 +30,7 @@ const findStopReport = (
         ? reports.filter(report => getPlaceId(report) === placeId)
         : []
     if (!reportType)
-        return placeReports.filter(isRouteTarget).sort(compareTargetTypes)[0]
+        return placeReports.filter(isRouteTarget).sort(compareByPriority)[0]
     return (
         reports.find(report => report.id === refId) ??
         placeReports.find(report => report.type === reportType)
@@ -83,7 +72,7 @@ export const findNearestTargets = (
         .sort(
             (first, second) =>
                 first.distanceM - second.distanceM ||
-                compareTargetTypes(first.report, second.report),
+                compareByPriority(first.report, second.report),
         )
     const usedKeys = new Set(stops.map(getStopKey))
     const targets: LiveReport[] = []

@@ -8,12 +8,14 @@ import type {
 } from '../types/routes'
 import {
     type Units,
+    capitalizeText,
     formatClockTime,
     formatCount,
     formatDistance,
     formatMinutes,
     joinParts,
 } from './format'
+import { getCountdown, isEstimate } from './describe-timer'
 import type { LiveReport } from '../types/models'
 import { PLACE_KIND_LABELS } from './labels'
 import { getReportTitle } from './describe-report'
@@ -42,14 +44,19 @@ export const getStopTitle = (report: LiveReport, now: number): string => {
 }
 
 const describeTimer = (
-    { report, startAt, endAt }: ResolvedStop,
+    { report, endAt }: ResolvedStop,
     now: number,
 ): string | undefined => {
     if (endAt === -Infinity) return 'No longer on the map'
     if (endAt - now > DAY_MS) return undefined
-    if (startAt > now) return `Starts ${formatClockTime(startAt)}`
-    if (report?.type !== 'spawn') return `Ends ${formatClockTime(endAt)}`
-    return `Gone ${report.isDespawnEstimated ? 'around' : 'at'} ${formatClockTime(endAt)}`
+    if (!report) return `Ends ${formatClockTime(endAt)}`
+    if (report.type === 'quest') return 'Until midnight'
+    if (report.type === 'spawn')
+        return `Gone ${isEstimate(report) ? 'around' : 'at'} ${formatClockTime(endAt)}`
+    const { time, verb } = getCountdown(report, now)
+    return verb === 'until'
+        ? `Ends ${formatClockTime(endAt)}`
+        : `${capitalizeText(verb)} ${formatClockTime(time)}`
 }
 
 const describeMargin = ({

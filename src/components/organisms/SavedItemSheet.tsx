@@ -1,5 +1,4 @@
 import React, { useState } from 'react'
-import AppText from '../atoms/AppText'
 import BottomSheet from './BottomSheet'
 import Card from '../atoms/Card'
 import DialogModal from '../molecules/DialogModal'
@@ -42,14 +41,7 @@ const SavedItemSheet: React.FC<SavedItemSheetProps> = ({
         callback()
     }
     return (
-        <BottomSheet
-            label="Options"
-            header={
-                <AppText variant="sheetTitle" role="heading" numberOfLines={2}>
-                    {name}
-                </AppText>
-            }
-            onClose={onClose}>
+        <BottomSheet label="Options" title={name} onClose={onClose}>
             <Card isFlush>
                 {actions.map(({ icon, label, onPress }) => (
                     <ListRow

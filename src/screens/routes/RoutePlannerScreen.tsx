@@ -1,12 +1,12 @@
-import type { MapCamera, MapRegion } from '../../types/map'
 import MapPanel, {
     MAP_PANEL_OVERLAP,
 } from '../../components/molecules/MapPanel'
-import React, { useCallback, useState } from 'react'
+import React, { useState } from 'react'
 import { SCREEN_PADDING, TOUCH_TARGET } from '../../theme/metrics'
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { MAX_ROUTE_STOPS } from '../../domain/route-stops'
 import MapHint from '../../components/molecules/MapHint'
+import type { MapRegion } from '../../types/map'
 import ObjectMarkers from '../../components/organisms/map/ObjectMarkers'
 import PillButton from '../../components/atoms/PillButton'
 import PositionMarker from '../../components/organisms/map/PositionMarker'
@@ -41,10 +41,6 @@ const RoutePlannerScreen: React.FC<RootScreenProps<'RoutePlanner'>> = ({
     const { mapRef, initialCamera, fitRoute } = useRouteCamera(
         Math.min(width - 2 * TOUCH_TARGET, mapHeight - 2 * controlsBottom),
     )
-    const moveCamera = useCallback(
-        (camera: MapCamera) => mapRef.current?.moveCamera(camera),
-        [mapRef],
-    )
 
     const fillRoute = (): void => {
         addNearestObjects((region ?? initialCamera).center)
@@ -52,8 +48,7 @@ const RoutePlannerScreen: React.FC<RootScreenProps<'RoutePlanner'>> = ({
     }
 
     const stopCount = plan?.legs.length ?? 0
-    const hint =
-        stopCount < MAX_ROUTE_STOPS ? 'Tap the map to add' : 'Route is full'
+    const hint = stopCount < MAX_ROUTE_STOPS ? 'Tap to add' : 'Route is full'
     return (
         <View style={styles.fill}>
             <View style={styles.fill}>
@@ -68,7 +63,7 @@ const RoutePlannerScreen: React.FC<RootScreenProps<'RoutePlanner'>> = ({
                     <ObjectMarkers
                         region={region}
                         onSelect={addObject}
-                        onZoom={moveCamera}
+                        onZoom={camera => mapRef.current?.moveCamera(camera)}
                     />
                     {plan && <RouteOverlay plan={plan} onRemove={removeStop} />}
                 </ThemedMap>

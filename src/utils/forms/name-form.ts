@@ -1,4 +1,5 @@
 import type { ParseResult } from './resolver'
+import { toSingleLine } from './single-line'
 
 const MAX_NAME_LENGTH = 60
 
@@ -10,7 +11,7 @@ export interface NameFormValues {
 export const parseNameForm = (
     values: NameFormValues,
 ): ParseResult<NameFormValues, NameFormValues> => {
-    const name = values.name.trim()
+    const name = toSingleLine(values.name).trim()
     if (name === '') return { errors: { name: 'Enter a name.' } }
     if (name.length > MAX_NAME_LENGTH)
         return {

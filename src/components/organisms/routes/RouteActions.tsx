@@ -17,7 +17,6 @@ import { StyleSheet } from 'react-native'
 import { buildSavedRoute } from '../../../domain/route-plan'
 import { v4 as createUuid } from 'uuid'
 import { suggestName } from '../../../utils/forms/name-form'
-import { useToast } from '../../../context/toast-context'
 
 interface RouteActionsProps {
     plan: RoutePlan<ResolvedStop>
@@ -25,11 +24,11 @@ interface RouteActionsProps {
 
 const RouteActions: React.FC<RouteActionsProps> = ({ plan }) => {
     const dispatch = useAppDispatch()
-    const showToast = useToast()
     const order = useAppSelector(selectDraftOrder)
     const savedRoutes = useAppSelector(selectSavedRoutes)
     const sourceRoute = useAppSelector(selectSourceRoute)
     const hasUnsavedStops = useAppSelector(selectHasUnsavedStops)
+    const isSaved = !hasUnsavedStops && order === sourceRoute?.order
     const [openDialog, setOpenDialog] = useState<'save' | 'clear'>()
     const closeDialog = (): void => setOpenDialog(undefined)
 
@@ -37,14 +36,13 @@ const RouteActions: React.FC<RouteActionsProps> = ({ plan }) => {
         const id = name === sourceRoute?.name ? sourceRoute.id : createUuid()
         dispatch(routeSaved(buildSavedRoute({ id, name, order }, plan)))
         closeDialog()
-        showToast({ message: `Saved “${name}”.` })
     }
 
     return (
         <Stack isRow>
             <PillButton
-                label="Save route"
-                icon="bookmark-outline"
+                label={isSaved ? 'Saved' : 'Save route'}
+                icon={isSaved ? 'bookmark-check' : 'bookmark-outline'}
                 onPress={() => setOpenDialog('save')}
                 style={styles.saveButton}
             />

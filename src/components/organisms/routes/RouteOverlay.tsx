@@ -5,7 +5,7 @@ import { useAppTheme } from '../../../theme/themes'
 import { useDependencies } from '../../../context/runtime-context'
 
 /** Above every object marker. */
-const STOP_Z_INDEX = 100
+const STOP_Z_INDEX = 10
 
 interface RouteOverlayProps {
     plan: RoutePlan<ResolvedStop>
