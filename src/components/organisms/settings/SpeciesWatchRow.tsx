@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 import AppText from '../../atoms/AppText'
-import ChipGroup from '../../molecules/ChipGroup'
 import Icon from '../../atoms/Icon'
 import ListRow from '../../molecules/ListRow'
 import ObjectAvatar from '../../atoms/ObjectAvatar'
 import React from 'react'
 import RoundButton from '../../atoms/RoundButton'
+import SegmentedControl from '../../molecules/SegmentedControl'
 import type { WatchRule } from '../../../domain/watches'
 import { getSpeciesAppearance } from '../../../theme/appearance'
 import { getSpeciesName } from '../../../domain/species'
@@ -15,9 +15,9 @@ const formatMinimumIv = (percent: number): string => {
     return percent === 100 ? '100%' : `${percent}%+`
 }
 
-const IV_OPTIONS = [0, 80, 90, 95, 100].map(value => ({
-    value,
-    label: formatMinimumIv(value),
+const IV_OPTIONS = [0, 80, 90, 95, 100].map(percent => ({
+    value: String(percent),
+    label: formatMinimumIv(percent),
 }))
 
 interface SpeciesWatchRowProps {
@@ -65,14 +65,14 @@ const SpeciesWatchRow: React.FC<SpeciesWatchRowProps> = ({
             />
             {isExpanded && (
                 <View style={styles.options}>
-                    <ChipGroup
+                    <SegmentedControl
                         label={`Minimum IV for ${name}`}
                         options={IV_OPTIONS}
-                        selected={minIvPercent}
-                        onPress={percent =>
+                        value={String(minIvPercent)}
+                        onChange={percent =>
                             onChange({
                                 ...rule,
-                                minIvPercent: percent || undefined,
+                                minIvPercent: Number(percent) || undefined,
                             })
                         }
                     />
