@@ -182,8 +182,8 @@ describe('watches', () => {
         const { client } = await launchOnAreasTab()
 
         await press('button', 'Options for The park')
+        await press('button', 'Delete…')
         await press('button', 'Delete')
-        await press('button', 'Delete area')
 
         expect(await listWatches(client)).toEqual([])
     })

@@ -15,8 +15,10 @@ import { useAppSelector } from '../../hooks/use-app-store'
 const AlertsScreen: React.FC<RootScreenProps<'Alerts'>> = ({ navigation }) => {
     const activeArea = useAppSelector(selectActiveArea)
     return (
-        <ScreenFrame title="Alerts" onBack={navigation.goBack}>
-            <SubscriptionNotice />
+        <ScreenFrame
+            title="Alerts"
+            onBack={navigation.goBack}
+            footer={<SubscriptionNotice />}>
             <Stack>
                 <AlertsSwitchCard />
                 <Card isFlush>

@@ -7,7 +7,7 @@ import { useDependencies } from '../../../context/runtime-context'
 
 const NOTES = [
     'Fan-made and unofficial. Not affiliated with or endorsed by the makers of Pokémon GO. Pokémon names are trademarks of their owners.',
-    'Live sightings come from players like you. Species stats are worked out from Pokémon Showdown’s data (MIT license). Icons are Material Design Icons by Pictogrammers (Apache 2.0 license).',
+    'Live sightings come from players like you. Species stats are worked out from Pokémon Showdown’s data (MIT license). Icons are Material Design Icons by Pictogrammers.',
 ]
 
 const AboutCard: React.FC = () => {
