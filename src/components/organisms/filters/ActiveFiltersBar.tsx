@@ -1,17 +1,14 @@
 import {
-    filterRemoved,
-    filtersReset,
-} from '../../../store/slices/filters-slice'
-import {
     selectActiveFilters,
     selectHiddenCount,
 } from '../../../store/selectors/filter-selectors'
 import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
 import AppText from '../../atoms/AppText'
-import PillButton from '../../atoms/PillButton'
 import React from 'react'
 import RemovableChip from '../../molecules/RemovableChip'
+import ResetFiltersButton from './ResetFiltersButton'
 import Stack from '../../atoms/Stack'
+import { filterRemoved } from '../../../store/slices/filters-slice'
 import { formatNumber } from '../../../utils/format'
 
 const ActiveFiltersBar: React.FC = () => {
@@ -34,11 +31,7 @@ const ActiveFiltersBar: React.FC = () => {
                         {formatNumber(hiddenCount)} hidden by filters
                     </AppText>
                 )}
-                <PillButton
-                    variant="text"
-                    label="Reset"
-                    onPress={() => dispatch(filtersReset())}
-                />
+                <ResetFiltersButton />
             </Stack>
         </Stack>
     )

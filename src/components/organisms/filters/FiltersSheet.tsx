@@ -6,10 +6,10 @@ import KindSwitches from './KindSwitches'
 import LeagueFilter from './LeagueFilter'
 import PillButton from '../../atoms/PillButton'
 import React from 'react'
+import ResetFiltersButton from './ResetFiltersButton'
 import SpeciesFilter from './SpeciesFilter'
 import Stack from '../../atoms/Stack'
 import StatFilters from './StatFilters'
-import { filtersReset } from '../../../store/slices/filters-slice'
 import { filtersSheetToggled } from '../../../store/slices/session-slice'
 import { formatCount } from '../../../utils/format'
 import { selectFilteredFeed } from '../../../store/selectors/filter-selectors'
@@ -37,11 +37,7 @@ const FiltersSheet: React.FC = () => {
                             Filters
                         </AppText>
                     </Stack>
-                    <PillButton
-                        variant="text"
-                        label="Reset"
-                        onPress={() => dispatch(filtersReset())}
-                    />
+                    <ResetFiltersButton />
                 </Stack>
             }
             footer={

@@ -1,18 +1,16 @@
 import { createThemedStyles, getFloatingStyle } from '../../../theme/themes'
-import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
 import AppText from '../../atoms/AppText'
 import Icon from '../../atoms/Icon'
-import PillButton from '../../atoms/PillButton'
 import { RADIUS } from '../../../theme/metrics'
 import React from 'react'
+import ResetFiltersButton from './ResetFiltersButton'
 import Stack from '../../atoms/Stack'
-import { filtersReset } from '../../../store/slices/filters-slice'
 import { formatNumber } from '../../../utils/format'
 import { selectHiddenCount } from '../../../store/selectors/filter-selectors'
+import { useAppSelector } from '../../../hooks/use-app-store'
 
 const HiddenByFiltersBanner: React.FC = () => {
     const styles = useStyles()
-    const dispatch = useAppDispatch()
     const hiddenCount = useAppSelector(selectHiddenCount)
     if (hiddenCount === 0) return null
     return (
@@ -21,11 +19,7 @@ const HiddenByFiltersBanner: React.FC = () => {
             <AppText variant="label" aria-live="polite" style={styles.message}>
                 {formatNumber(hiddenCount)} hidden by filters
             </AppText>
-            <PillButton
-                variant="text"
-                label="Reset"
-                onPress={() => dispatch(filtersReset())}
-            />
+            <ResetFiltersButton />
         </Stack>
     )
 }
