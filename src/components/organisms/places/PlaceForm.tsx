@@ -62,6 +62,7 @@ const PlaceForm: React.FC<PlaceFormProps> = ({ place, coordinate }) => {
             footer={
                 <SubmitFooter
                     label={getSubmitLabel(place)}
+                    icon={place ? 'check' : 'plus'}
                     isSubmitting={isSubmitting}
                     submitError={submitError}
                     onSubmit={requestSubmit}
