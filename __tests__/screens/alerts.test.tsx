@@ -225,6 +225,18 @@ describe('an alert', () => {
         expect(screen.queryByRole('switch', { name: 'Alert me' })).toBeNull()
     })
 
+    it('opens its object on a cold start', async () => {
+        const { phone, alert, relaunch } = await receiveAlert()
+        const logError = jest.spyOn(console, 'error')
+        screen.unmount()
+        phone.emitAlert(alert)
+
+        await relaunch()
+
+        expect(screen.getByLabelText('CP 907')).toBeOnTheScreen()
+        expect(logError).not.toHaveBeenCalled()
+    })
+
     it('opens its object offline', async () => {
         const { openAlert, updatePhone } = await receiveAlert()
         await updatePhone({ isOnline: false })

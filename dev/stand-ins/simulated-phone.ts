@@ -56,6 +56,7 @@ export class SimulatedPhone {
     settingsOpenCount = 0
     private readonly stateListeners = new Set<() => void>()
     private readonly alertListeners = new Set<(alert: Alert) => void>()
+    private pendingAlert?: Alert
 
     constructor(state: Partial<PhoneState> = {}) {
         this.state = { ...INITIAL_STATE, ...state }
@@ -74,9 +75,10 @@ export class SimulatedPhone {
     readonly advanceClock = (durationMs: number): void =>
         this.update({ clockOffsetMs: this.state.clockOffsetMs + durationMs })
 
-    /** Simulates the player opening a notification. */
+    /** Simulates the player opening a notification. If the app is closed, it receives alert at launch. */
     readonly emitAlert = (alert: Alert): void => {
         this.dismissNotification(alert)
+        if (this.alertListeners.size === 0) this.pendingAlert = alert
         this.alertListeners.forEach(listener => listener(alert))
     }
 
@@ -142,6 +144,8 @@ export class SimulatedPhone {
                     this.state.allowsPush ? FAKE_PUSH_TOKEN : null,
                 onAlert: listener => {
                     this.alertListeners.add(listener)
+                    if (this.pendingAlert) listener(this.pendingAlert)
+                    this.pendingAlert = undefined
                     return () => this.alertListeners.delete(listener)
                 },
                 hasPermission: async () => this.state.allowsPush,
