@@ -23,8 +23,7 @@ export const emitSampleAlert = async (
     })
     // The server's clock may have been advanced from another tab.
     await getProfile(client)
-    const { mapUpdate } = await createReport(client, {
-        id: createUuid(),
+    const { mapUpdate } = await createReport(client, createUuid(), {
         type: 'spawn',
         ...applyOffset(position, { eastM: 90, northM: 120 }),
         speciesId: DRATINI_ID,
