@@ -3,6 +3,7 @@ import {
     describeInTimeCount,
     formatRouteTotals,
 } from '../../../utils/describe-route'
+import React, { useRef } from 'react'
 import type { ResolvedStop, RoutePlan, RouteStop } from '../../../types/routes'
 import { ScrollView, StyleSheet } from 'react-native'
 import {
@@ -13,7 +14,6 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
 import AppText from '../../atoms/AppText'
 import { MAX_ROUTE_STOPS } from '../../../domain/route-stops'
 import PillButton from '../../atoms/PillButton'
-import React from 'react'
 import RouteActions from './RouteActions'
 import RouteLegRow from './RouteLegRow'
 import SegmentedControl from '../../molecules/SegmentedControl'
@@ -40,6 +40,9 @@ const RouteDetails: React.FC<RouteDetailsProps> = ({
     const units = useAppSelector(selectUnits)
     const position = useAppSelector(selectPosition)
     const { legs, distanceM, durationMs, inTimeCount } = plan
+    const listRef = useRef<ScrollView>(null)
+    const scrollToTop = (): void =>
+        listRef.current?.scrollTo({ y: 0, animated: false })
     return (
         <>
             <Stack gap={0}>
@@ -65,9 +68,12 @@ const RouteDetails: React.FC<RouteDetailsProps> = ({
                 label="Order of stops"
                 options={ORDER_OPTIONS}
                 value={order}
-                onChange={value => dispatch(routeOrderChosen(value))}
+                onChange={value => {
+                    dispatch(routeOrderChosen(value))
+                    scrollToTop()
+                }}
             />
-            <ScrollView style={styles.list}>
+            <ScrollView ref={listRef} style={styles.list}>
                 {legs.map((leg, index) => (
                     <RouteLegRow
                         key={leg.waypoint.stop.id}
@@ -81,7 +87,11 @@ const RouteDetails: React.FC<RouteDetailsProps> = ({
                         label="Fill with nearest"
                         icon="auto-fix"
                         variant="text"
-                        onPress={onFill}
+                        onPress={() => {
+                            onFill()
+                            scrollToTop()
+                        }}
+                        style={styles.fillButton}
                     />
                 )}
             </ScrollView>
@@ -94,6 +104,7 @@ const styles = StyleSheet.create({
     summary: { justifyContent: 'space-between', columnGap: 8 },
     /** Aligns the icons of the remove buttons with the panel's padding. */
     list: { flex: 1, marginRight: -12 },
+    fillButton: { alignSelf: 'center' },
 })
 
 export default RouteDetails
