@@ -130,6 +130,15 @@ describe('location', () => {
         expect(getCamera().center).toEqual(moveFromOrigin(3000))
     })
 
+    it('does not recenter during a drag', async () => {
+        const { updatePhone } = await launchApp()
+        fireEvent(screen.getByTestId('Map'), 'touchStart')
+
+        await updatePhone({ position: moveFromOrigin(20) })
+
+        expect(getCamera().center).toEqual(ORIGIN)
+    })
+
     it('asks for a point when refused', async () => {
         await launchApp({ phoneState: { allowsLocation: false } })
 

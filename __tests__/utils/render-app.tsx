@@ -11,6 +11,7 @@ import { createMemoryApi } from '../../dev/memory-api/memory-api'
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage'
 import { v4 as createUuid } from 'uuid'
 import { plainMap } from '../../dev/stand-ins/plain-map'
+import { serializeSlice } from './stored-slices'
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME }))
 
@@ -76,18 +77,7 @@ export const launchApp = async ({
         ...storedSlices,
         settings: { isOnboarded, ...storedSlices.settings },
     })) {
-        const fields = Object.entries({
-            ...state,
-            _persist: { version: 1, rehydrated: true },
-        })
-        storageEntries.set(
-            `persist:${name}`,
-            JSON.stringify(
-                Object.fromEntries(
-                    fields.map(([key, value]) => [key, JSON.stringify(value)]),
-                ),
-            ),
-        )
+        storageEntries.set(`persist:${name}`, serializeSlice(state))
     }
     const dependencies = {
         ...phone.createDependencies(),

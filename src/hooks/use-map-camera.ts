@@ -22,6 +22,7 @@ import { calculateDistanceM } from '../domain/geometry'
 import { cameraMoved } from '../store/slices/viewport-slice'
 import { selectActiveArea } from '../store/slices/areas-slice'
 import { selectScanShape } from '../store/selectors/scan-selectors'
+import { useDependencies } from '../context/runtime-context'
 import { useInitialCamera } from './use-initial-camera'
 import { useWindowDimensions } from 'react-native'
 
@@ -31,12 +32,15 @@ const MIN_PAN_THRESHOLD_M = 40
 const MAX_PAN_THRESHOLD_M = 400
 /** Moving to a point keeps the current zoom if it is at least this. */
 const MIN_KEPT_ZOOM = 14
+/** A drag is reported only when it ends, so the map does not follow for this long after a touch. */
+const FOLLOW_PAUSE_MS = 3000
 
 interface MapCameraControl {
     mapRef: RefObject<MapHandle | null>
     initialCamera: MapCamera
     region: MapRegion | undefined
     handleRegionChange: (region: MapRegion) => void
+    pauseFollowing: () => void
     moveCamera: (camera: MapCamera) => void
     /** Centers the map on a point, which also picks it for a player without a location. */
     centerOn: (center: Coordinate) => void
@@ -60,6 +64,8 @@ export const useMapCamera = (): MapCameraControl => {
     const { width } = useWindowDimensions()
     const initialCamera = useInitialCamera()
     const mapRef = useRef<MapHandle>(null)
+    const { clock } = useDependencies()
+    const followResumeTime = useRef(0)
     const [region, setRegion] = useState<MapRegion>()
     const position = useAppSelector(selectPosition)
     const activeArea = useAppSelector(selectActiveArea)
@@ -95,7 +101,12 @@ export const useMapCamera = (): MapCameraControl => {
     }
 
     const followPosition = useEffectEvent((current: Coordinate) => {
-        if (!activeArea && !isPannedAway) centerOn(current)
+        if (
+            !activeArea &&
+            !isPannedAway &&
+            clock.now() >= followResumeTime.current
+        )
+            centerOn(current)
     })
     useEffect(() => position && followPosition(position), [position])
 
@@ -118,6 +129,9 @@ export const useMapCamera = (): MapCameraControl => {
         initialCamera,
         region,
         handleRegionChange,
+        pauseFollowing: () => {
+            followResumeTime.current = clock.now() + FOLLOW_PAUSE_MS
+        },
         moveCamera,
         centerOn,
     }

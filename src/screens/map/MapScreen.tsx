@@ -46,6 +46,7 @@ const MapScreen: React.FC<TabScreenProps<'Map'>> = ({ navigation }) => {
         initialCamera,
         region,
         handleRegionChange,
+        pauseFollowing,
         moveCamera,
         centerOn,
     } = useMapCamera()
@@ -76,40 +77,42 @@ const MapScreen: React.FC<TabScreenProps<'Map'>> = ({ navigation }) => {
 
     return (
         <View style={styles.screen}>
-            <ThemedMap
-                ref={mapRef}
-                accessibilityLabel="Map"
-                initialCamera={initialCamera}
-                onPress={scanShape ? undefined : centerOn}
-                onLongPress={coordinate =>
-                    navigation.navigate('Report', { coordinate })
-                }
-                onRegionChangeComplete={handleRegionChange}>
-                {layers.weather && (
-                    <WeatherLayer
-                        tokens={weatherTokens ?? []}
-                        onSelect={selectObject}
-                    />
-                )}
-                <GridLayer tokens={gridTokens ?? []} />
-                {scanShape && (
-                    <ShapeOverlay
-                        shape={scanShape}
-                        color={palette.info}
-                        isDashed
-                    />
-                )}
-                {layers.routes && <SavedRoutesLayer />}
-                <PositionMarker />
-                <ObjectMarkers
-                    region={region}
-                    onSelect={selectObject}
-                    onSelectSeveral={ids =>
-                        dispatch(severalObjectsSelected(ids))
+            <View style={StyleSheet.absoluteFill} onTouchStart={pauseFollowing}>
+                <ThemedMap
+                    ref={mapRef}
+                    accessibilityLabel="Map"
+                    initialCamera={initialCamera}
+                    onPress={scanShape ? undefined : centerOn}
+                    onLongPress={coordinate =>
+                        navigation.navigate('Report', { coordinate })
                     }
-                    onZoom={moveCamera}
-                />
-            </ThemedMap>
+                    onRegionChangeComplete={handleRegionChange}>
+                    {layers.weather && (
+                        <WeatherLayer
+                            tokens={weatherTokens ?? []}
+                            onSelect={selectObject}
+                        />
+                    )}
+                    <GridLayer tokens={gridTokens ?? []} />
+                    {scanShape && (
+                        <ShapeOverlay
+                            shape={scanShape}
+                            color={palette.info}
+                            isDashed
+                        />
+                    )}
+                    {layers.routes && <SavedRoutesLayer />}
+                    <PositionMarker />
+                    <ObjectMarkers
+                        region={region}
+                        onSelect={selectObject}
+                        onSelectSeveral={ids =>
+                            dispatch(severalObjectsSelected(ids))
+                        }
+                        onZoom={moveCamera}
+                    />
+                </ThemedMap>
+            </View>
             {!scanShape && (
                 <View style={styles.crosshair}>
                     <Icon name="crosshairs" size={36} color={palette.accent} />
