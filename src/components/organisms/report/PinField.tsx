@@ -27,7 +27,7 @@ interface PinFieldProps {
 
 const getHint = (value: Coordinate | null, isAtPosition: boolean): string => {
     if (!value) return 'Tap the map to place the pin'
-    return `${isAtPosition ? 'Your location' : 'Pin placed'} · tap or drag to move it`
+    return `${isAtPosition ? 'Your location' : 'Pin placed'} · tap, or hold and drag`
 }
 
 /** A small map that stays centered on the pin. */
