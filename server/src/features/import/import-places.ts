@@ -6,9 +6,9 @@ import {
 } from '../../database/pool.ts'
 import type { Pool } from 'pg'
 import { calculateDistanceM } from '../../rules/geometry.ts'
+import { createPlaceIdFormatter } from './place-ids.ts'
 import { formatCoveringBoxes } from '../../database/geometry.ts'
 import { geography } from '../../geography.ts'
-import { randomUUID } from 'node:crypto'
 import { resolvePlace } from '../../rules/places.ts'
 import { savePlaces } from '../places/queries.ts'
 
@@ -66,12 +66,17 @@ export const importPlaces = (
         await transaction.query('SET LOCAL statement_timeout = 0')
         await lockKeys(transaction, ['import-places'])
         await transaction.query('SAVEPOINT before_import')
+        const formatPlaceId = createPlaceIdFormatter()
         const addedPlaces: Place[] = []
         for (let start = 0; start < inputs.length; start += IMPORT_BATCH_SIZE) {
             const batch = inputs
                 .slice(start, start + IMPORT_BATCH_SIZE)
-                .map(input =>
-                    resolvePlace(randomUUID(), input, geography.getCellToken),
+                .map((input, index) =>
+                    resolvePlace(
+                        formatPlaceId(start + index),
+                        input,
+                        geography.getCellToken,
+                    ),
                 )
             const newPlaces = await selectNewPlaces(transaction, batch)
             await savePlaces(transaction, newPlaces, null, now)
