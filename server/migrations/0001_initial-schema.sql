@@ -55,7 +55,9 @@ CREATE TABLE places (
     -- The Place schema as JSON text, which scans concatenate without parsing.
     body text NOT NULL
 );
-CREATE INDEX places_location_idx ON places USING gist (point(lon, lat));
+-- Covers scans, which then read about 15 adjacent index pages instead of one table page per place.
+CREATE INDEX places_location_idx ON places USING gist (point(lon, lat))
+    INCLUDE (lat, lon, event_ends, body);
 CREATE INDEX ON places (queued_at, id) WHERE queued_at IS NOT NULL;
 CREATE INDEX ON places (updated_by) WHERE updated_by IS NOT NULL;
 
@@ -95,7 +97,7 @@ CREATE TABLE reports (
     CHECK ((input -> 'openSlots')::int + jsonb_array_length(input -> 'defenders') <= 6)
 );
 CREATE INDEX ON reports (device_id, reported_at);
-CREATE INDEX ON reports (scope_key, end_at);
+CREATE INDEX ON reports (scope_key, reported_at, end_at);
 CREATE INDEX ON reports (merge_id);
 CREATE INDEX ON reports (place_id) WHERE place_id IS NOT NULL;
 CREATE INDEX ON reports (end_at);

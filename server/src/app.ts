@@ -9,6 +9,10 @@ import {
     deviceDeletionRoutes,
     deviceRoutes,
 } from './features/devices/routes.ts'
+import {
+    registerHttpPolicy,
+    setResponseHeaders,
+} from './plugins/http-policy.ts'
 import type { AppContext } from './context.ts'
 import { alertRoutes } from './features/alerts/routes.ts'
 import { confirmationRoutes } from './features/confirmations/routes.ts'
@@ -17,7 +21,6 @@ import { healthRoutes } from './features/health/routes.ts'
 import { moderationRoutes } from './features/moderation/routes.ts'
 import { placeRoutes } from './features/places/routes.ts'
 import { registerDeviceIdentity } from './plugins/device-identity.ts'
-import { registerHttpPolicy } from './plugins/http-policy.ts'
 import { registerLoadShedding } from './plugins/load-shedding.ts'
 import { registerOpenApi } from './plugins/openapi.ts'
 import { registerValidation } from './plugins/validation.ts'
@@ -52,7 +55,15 @@ export const buildApp = async (
         trustProxy: trustedProxies.length > 0 && trustedProxies,
         // A HEAD route would run the GET handler and consume the scan cooldown.
         exposeHeadRoutes: false,
-        frameworkErrors: sendError,
+        // Fastify's own 503 during shutdown lacks the API's error body and headers.
+        return503OnClosing: false,
+        // No hook runs for a malformed URL.
+        frameworkErrors: (error, request, reply) =>
+            sendError(
+                error,
+                request,
+                setResponseHeaders(reply, context.clock.now()),
+            ),
     })
     registerValidation(app)
     registerErrorHandling(app)

@@ -1,3 +1,4 @@
+import { PreparingClient } from './preparing-client.ts'
 import pg from 'pg'
 
 /** A pool or a transaction's client; accepted by functions that run a single statement. */
@@ -17,6 +18,7 @@ const ignoreConnectionError = (): void => {}
 export const createPool = (connectionString: string): pg.Pool => {
     const pool = new pg.Pool({
         connectionString,
+        Client: PreparingClient,
         max: POOL_SIZE,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         statement_timeout: STATEMENT_TIMEOUT_MS,

@@ -1,9 +1,21 @@
+import { brotliCompress, constants, gzip } from 'node:zlib'
 import type { FastifyReply } from 'fastify'
 import Negotiator from 'negotiator'
-import { gzip } from 'node:zlib'
 import { promisify } from 'node:util'
 
-const compress = promisify(gzip)
+const compressBrotli = promisify(brotliCompress)
+const compressGzip = promisify(gzip)
+
+/** In order of preference. Each has the lowest level that keeps a scan under 45 bytes an object. */
+const ENCODERS: Record<string, (json: string) => Promise<Buffer>> = {
+    br: json =>
+        compressBrotli(json, {
+            params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
+        }),
+    gzip: json => compressGzip(json, { level: 3 }),
+}
+
+const ENCODINGS = Object.keys(ENCODERS)
 
 /** Sets the content headers and returns json as a response body, compressed if the client accepts it. */
 export const encodeJson = async (
@@ -11,12 +23,10 @@ export const encodeJson = async (
     json: string,
 ): Promise<Buffer> => {
     reply.type('application/json; charset=utf-8')
-    if (
-        new Negotiator(reply.request).encoding(['gzip', 'identity']) !== 'gzip'
-    ) {
-        return Buffer.from(json)
-    }
-    const body = await compress(json, { level: 1 })
-    reply.header('content-encoding', 'gzip')
+    const acceptedEncodings = new Negotiator(reply.request).encodings(ENCODINGS)
+    const encoding = ENCODINGS.find(name => acceptedEncodings.includes(name))
+    if (!encoding) return Buffer.from(json)
+    const body = await ENCODERS[encoding]!(json)
+    reply.header('content-encoding', encoding)
     return body
 }

@@ -9,11 +9,17 @@ import { assertModerator } from '../rules/moderation.ts'
 import { hash } from 'node:crypto'
 
 declare module 'fastify' {
+    interface FastifyInstance {
+        /** Returns the request's device, which is created on its first valid request. */
+        identifyDevice: (request: FastifyRequest) => Promise<Device>
+    }
     interface FastifyRequest {
         device: Device
     }
     interface FastifyContextConfig {
         isModeratorOnly?: boolean
+        /** Leaves request.device unset. */
+        skipsDeviceLookup?: boolean
     }
 }
 
@@ -31,7 +37,7 @@ export const getCredentialHash = (request: FastifyRequest): Buffer => {
     return hashCredential(credential)
 }
 
-/** Sets request.device for the routes of scope. A device is created on its first valid request. */
+/** Sets request.device for the routes of scope. */
 export const registerDeviceIdentity = (
     scope: FastifyInstance,
     { pool, clock, config }: AppContext,
@@ -56,14 +62,19 @@ export const registerDeviceIdentity = (
         return insertDevice(pool, credentialHash, clock.now())
     }
 
+    scope.decorate('identifyDevice', async request => {
+        const credentialHash = getCredentialHash(request)
+        return (
+            (await findDevice(pool, credentialHash)) ??
+            createDevice(request, credentialHash)
+        )
+    })
     scope.decorateRequest('device')
     scope.addHook('preHandler', async request => {
-        const credentialHash = getCredentialHash(request)
-        request.device =
-            (await findDevice(pool, credentialHash)) ??
-            (await createDevice(request, credentialHash))
-        if (request.routeOptions.config.isModeratorOnly) {
-            assertModerator(request.device)
-        }
+        const { isModeratorOnly, skipsDeviceLookup } =
+            request.routeOptions.config
+        if (skipsDeviceLookup) return
+        request.device = await scope.identifyDevice(request)
+        if (isModeratorOnly) assertModerator(request.device)
     })
 }

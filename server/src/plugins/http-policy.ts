@@ -1,10 +1,18 @@
+import type { FastifyInstance, FastifyReply } from 'fastify'
 import { ApiError } from '../rules/errors.ts'
 import type { AppContext } from '../context.ts'
-import type { FastifyInstance } from 'fastify'
 import { MINUTE_MS } from '../rules/limits.ts'
 import cors from '@fastify/cors'
 import helmet from '@fastify/helmet'
 import rateLimit from '@fastify/rate-limit'
+
+export const setResponseHeaders = (
+    reply: FastifyReply,
+    now: number,
+): FastifyReply =>
+    reply
+        .header('x-server-time', new Date(now).toISOString())
+        .header('cache-control', 'no-store')
 
 /** Security headers, CORS, X-Server-Time and the per-IP request limit. */
 export const registerHttpPolicy = async (
@@ -12,8 +20,7 @@ export const registerHttpPolicy = async (
     { clock, config }: AppContext,
 ): Promise<void> => {
     app.addHook('onSend', (_request, reply, _payload, done) => {
-        reply.header('x-server-time', new Date(clock.now()).toISOString())
-        reply.header('cache-control', 'no-store')
+        setResponseHeaders(reply, clock.now())
         done()
     })
     await app.register(helmet)

@@ -5,11 +5,7 @@ import {
     buildLiveObjects,
 } from '../../rules/live-objects.ts'
 import type { Place, StoredReport } from '../../rules/types.ts'
-import {
-    getGroupKey,
-    getPlaceId,
-    getReportStatus,
-} from '../../rules/reports.ts'
+import { getGroupKey, getPlaceId, isShownReport } from '../../rules/reports.ts'
 import { listMergedReports, listUnendedReports } from './queries.ts'
 import { getPlacesOfReports } from '../places/queries.ts'
 import { listConfirmations } from '../confirmations/queries.ts'
@@ -20,10 +16,10 @@ export interface MapUpdate {
     places: Place[]
 }
 
-/** SQL for the JSON text of a live_objects row, as seen by the device that $1 identifies. */
-export const OBJECT_JSON = `
-    '{' || body || ',"reporterTrust":' || (SELECT trust FROM devices WHERE devices.id = device_ids[1])
-    || CASE WHEN $1::uuid = ANY(device_ids) THEN ',"isOwn":true}' ELSE ',"isOwn":false}' END`
+/** SQL for the JSON text of a live_objects row, as seen by the device whose id is the SQL viewerId. */
+export const buildObjectJson = (viewerId: string): string => `
+    '{' || body || (',"reporterTrust":' || (SELECT trust FROM devices WHERE devices.id = device_ids[1])
+    || CASE WHEN ${viewerId} = ANY(device_ids) THEN ',"isOwn":true}' ELSE ',"isOwn":false}' END)`
 
 /** SQL that is true if a live_objects row is visible at the time $2. */
 export const IS_VISIBLE = 'visible_from <= $2 AND visible_until > $2'
@@ -51,7 +47,7 @@ export const insertLiveObjects = async (
     )
 }
 
-/** Returns the live reports of the groups that reports belong to, oldest first within each group. */
+/** Returns the shown reports of the groups that reports belong to, oldest first within each group. */
 export const listGroupReports = async (
     database: Database,
     reports: StoredReport[],
@@ -73,8 +69,7 @@ export const listGroupReports = async (
             : []),
     ].filter(
         report =>
-            groupKeys.has(getGroupKey(report)) &&
-            getReportStatus(report, now) === 'live',
+            groupKeys.has(getGroupKey(report)) && isShownReport(report, now),
     )
 }
 
@@ -125,7 +120,7 @@ export const listVisibleObjects = async (
         groupKey: string
         object: ViewedObject
     }>(
-        `SELECT group_key AS "groupKey", (${OBJECT_JSON})::json AS object
+        `SELECT group_key AS "groupKey", (${buildObjectJson('$1')})::json AS object
          FROM live_objects WHERE group_key = ANY($3) AND ${IS_VISIBLE}`,
         [viewerId, new Date(now), groupKeys],
     )

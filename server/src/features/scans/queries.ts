@@ -1,13 +1,13 @@
-import { IS_VISIBLE, OBJECT_JSON } from '../reports/live-objects.ts'
+import { IS_VISIBLE, buildObjectJson } from '../reports/live-objects.ts'
 import {
     MAX_OBJECTS_PER_KIND,
     SCAN_COOLDOWN_MS,
     WEATHER_CELL_RADIUS_M,
 } from '../../rules/limits.ts'
-import { SCAN_LIST_NAMES, createCooldownError } from '../../rules/scans.ts'
 import { formatCircleBoxes, formatPolygons } from '../../database/geometry.ts'
 import type { Coordinate } from '../../rules/types.ts'
 import type { Database } from '../../database/pool.ts'
+import { SCAN_LIST_NAMES } from '../../rules/scans.ts'
 import { formatTime } from '../../rules/time.ts'
 
 /** A circle, or a polygon with its bounding circle. */
@@ -18,56 +18,63 @@ export interface ScanArea {
 }
 
 interface ScanRow {
-    type: keyof typeof SCAN_LIST_NAMES | 'cooldown'
+    type: keyof typeof SCAN_LIST_NAMES
     objects: string | null
     isTruncated: boolean
 }
 
+const OBJECT_JSON = buildObjectJson('(SELECT device_id FROM claim)')
 const DISTANCE = 'calculate_distance_m(lat, lon, $4, $5)'
 
 /**
+ * SQL that joins table to the areas of an array parameter. The subquery hides the array's length from
+ * the planner, which would otherwise replan every execution for a lower estimate.
+ */
+const joinAreas = (table: string, areas: string): string =>
+    `unnest((SELECT ${areas})) AS area JOIN ${table} ON point(lon, lat) <@ area`
+
+/** SQL for the nearest members of objects, which is comma-separated JSON. Only this case needs a sort. */
+const NEAREST_OBJECTS = `
+    SELECT string_agg(body::text, ',') FROM (
+        SELECT body FROM CAST('[' || objects || ']' AS json) AS list,
+            ROWS FROM (json_array_elements(list), json_to_recordset(list) AS (lat float8, lon float8))
+                AS members (body, lat, lon)
+        ORDER BY ${DISTANCE} LIMIT ${MAX_OBJECTS_PER_KIND}) AS nearest`
+
+/**
  * One statement claims the cooldown and reads the objects, so a failed scan consumes no cooldown.
- * It returns no rows while the cooldown is running.
+ * It returns no rows if the claim fails, and otherwise at least the row of places.
  */
 const buildScanStatement = (
     areaType: 'box' | 'polygon',
     isInside: string,
 ): string => `
     WITH claim AS (
-        INSERT INTO scan_cooldowns AS cooldown (device_id, next_scan_at) VALUES ($1, $3)
+        INSERT INTO scan_cooldowns AS cooldown (device_id, next_scan_at)
+        SELECT id, $3 FROM devices WHERE credential_hash = $1
         ON CONFLICT (device_id) DO UPDATE SET next_scan_at = $3 WHERE cooldown.next_scan_at <= $2
-        RETURNING 1
-    ), found AS (
-        SELECT 'place' AS type, body, ${DISTANCE} AS distance
-        FROM unnest($7::${areaType}[]) AS area JOIN places ON point(lon, lat) <@ area
+        RETURNING device_id
+    ), lists (type, objects, object_count) AS (
+        SELECT 'place', string_agg(body, ','), count(*)
+        FROM ${joinAreas('places', `$7::${areaType}[]`)}
         WHERE ${isInside} AND (event_ends IS NULL OR event_ends > $2)
         UNION ALL
-        SELECT type, ${OBJECT_JSON}, ${DISTANCE}
-        FROM unnest($7::${areaType}[]) AS area JOIN live_objects ON point(lon, lat) <@ area
-        WHERE type <> 'weather' AND ${isInside} AND ${IS_VISIBLE}
+        SELECT type, string_agg(${OBJECT_JSON}, ','), count(*)
+        FROM ${joinAreas('live_objects', `$7::${areaType}[]`)}
+        WHERE type <> 'weather' AND ${isInside} AND ${IS_VISIBLE} GROUP BY type
         UNION ALL
-        SELECT type, ${OBJECT_JSON}, 0
-        FROM unnest($8::box[]) AS area JOIN live_objects ON point(lon, lat) <@ area
+        SELECT 'weather', string_agg(${OBJECT_JSON}, ','), count(*)
+        FROM ${joinAreas('live_objects', '$8::box[]')}
         WHERE type = 'weather' AND ${DISTANCE} <= $6::float8 + ${WEATHER_CELL_RADIUS_M} AND ${IS_VISIBLE}
-    ), ranked AS (
-        SELECT type, body, row_number() OVER (PARTITION BY type ORDER BY distance) AS rank
-        FROM found WHERE EXISTS (SELECT FROM claim)
     )
-    SELECT type, string_agg(body, ',') FILTER (WHERE rank <= ${MAX_OBJECTS_PER_KIND}) AS objects,
-           count(*) > ${MAX_OBJECTS_PER_KIND} AS "isTruncated"
-    FROM ranked GROUP BY type
-    UNION ALL SELECT 'cooldown', NULL, false FROM claim`
+    SELECT type, object_count > ${MAX_OBJECTS_PER_KIND} AS "isTruncated",
+           CASE WHEN object_count > ${MAX_OBJECTS_PER_KIND} THEN (${NEAREST_OBJECTS}) ELSE objects END AS objects
+    FROM lists WHERE EXISTS (SELECT FROM claim)`
 
-const CIRCLE_SCAN = {
-    name: 'scan-circle',
-    text: buildScanStatement('box', `${DISTANCE} <= $6`),
-}
-const POLYGON_SCAN = {
-    name: 'scan-polygon',
-    text: buildScanStatement('polygon', 'true'),
-}
+const CIRCLE_SCAN = buildScanStatement('box', `${DISTANCE} <= $6`)
+const POLYGON_SCAN = buildScanStatement('polygon', 'true')
 
-const getNextScanAt = async (
+export const getNextScanAt = async (
     database: Database,
     deviceId: string,
 ): Promise<number> => {
@@ -78,18 +85,18 @@ const getNextScanAt = async (
     return rows[0]?.nextScanAt.getTime() ?? 0
 }
 
-/** Returns the ScanResult schema as JSON text, or throws scan_cooldown. */
+/** Returns the ScanResult schema as JSON text, or undefined if the device is new or its cooldown is running. */
 export const scanArea = async (
     database: Database,
-    deviceId: string,
+    credentialHash: Buffer,
     { center, radiusM, polygon }: ScanArea,
     now: number,
-): Promise<string> => {
+): Promise<string | undefined> => {
     const nextScanAt = now + SCAN_COOLDOWN_MS
-    const { rows } = await database.query<ScanRow>({
-        ...(polygon ? POLYGON_SCAN : CIRCLE_SCAN),
-        values: [
-            deviceId,
+    const { rows } = await database.query<ScanRow>(
+        polygon ? POLYGON_SCAN : CIRCLE_SCAN,
+        [
+            credentialHash,
             new Date(now),
             new Date(nextScanAt),
             center.lat,
@@ -100,10 +107,8 @@ export const scanArea = async (
                 : formatCircleBoxes(center, radiusM),
             formatCircleBoxes(center, radiusM + WEATHER_CELL_RADIUS_M),
         ],
-    })
-    if (rows.length === 0) {
-        throw createCooldownError(await getNextScanAt(database, deviceId), now)
-    }
+    )
+    if (rows.length === 0) return undefined
     const lists = Object.entries(SCAN_LIST_NAMES).map(
         ([type, name]) =>
             `"${name}":[${rows.find(row => row.type === type)?.objects ?? ''}]`,
