@@ -1,5 +1,6 @@
 import EntryActions from './EntryActions'
 import EntryCard from './EntryCard'
+import IconLine from '../../molecules/IconLine'
 import type { PlaceQueueEntry } from '../../../utils/describe-queue-entry'
 import PlaceRow from '../places/PlaceRow'
 import React from 'react'
@@ -37,8 +38,13 @@ const PlaceEntryCard: React.FC<PlaceEntryCardProps> = ({
                     }
                     onRefresh={onRefresh}
                 />
-            }
-        />
+            }>
+            {/* The row truncates a long name, and a moderator has to read all of it. */}
+            <IconLine
+                icon="map-marker-plus-outline"
+                text={`A player added “${place.name}”`}
+            />
+        </EntryCard>
     )
 }
 

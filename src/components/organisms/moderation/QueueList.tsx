@@ -1,5 +1,4 @@
 import { FlatList, RefreshControl, StyleSheet } from 'react-native'
-import React, { useState } from 'react'
 import type { ModerationQueue } from '../../../hooks/use-moderation-queue'
 import NoticeBanner from '../../molecules/NoticeBanner'
 import PillButton from '../../atoms/PillButton'
@@ -7,11 +6,12 @@ import PlaceEntryCard from './PlaceEntryCard'
 import QueryPlaceholder from '../QueryPlaceholder'
 import type { QueueEntry } from '../../../types/models'
 import type { QueueView } from '../../../services/network/moderation'
+import React from 'react'
 import ReportEntryCard from './ReportEntryCard'
 import { SCREEN_PADDING } from '../../../theme/metrics'
 import StateMessage from '../../molecules/StateMessage'
 import { describeError } from '../../../utils/api-errors'
-import { useAppTheme } from '../../../theme/themes'
+import { usePullToRefresh } from '../../../hooks/use-pull-to-refresh'
 
 const EMPTY_STATES = {
     pending: {
@@ -36,16 +36,9 @@ const getEntryKey = (entry: QueueEntry): string =>
     entry.kind === 'report' ? `${entry.id}/${entry.revision}` : entry.id
 
 const QueueList: React.FC<QueueListProps> = ({ view, queue }) => {
-    const { palette } = useAppTheme()
-    const [isRefreshing, setIsRefreshing] = useState(false)
+    const refreshProps = usePullToRefresh(queue.refetch)
     if (!queue.data)
         return <QueryPlaceholder subject="the queue" query={queue} />
-
-    const refreshQueue = async (): Promise<void> => {
-        setIsRefreshing(true)
-        await queue.refetch()
-        setIsRefreshing(false)
-    }
 
     const footer = queue.isFetchNextPageError ? (
         <NoticeBanner
@@ -69,15 +62,7 @@ const QueueList: React.FC<QueueListProps> = ({ view, queue }) => {
             data={queue.data}
             keyExtractor={getEntryKey}
             contentContainerStyle={styles.content}
-            refreshControl={
-                <RefreshControl
-                    refreshing={isRefreshing}
-                    tintColor={palette.accent}
-                    colors={[palette.accent]}
-                    progressBackgroundColor={palette.surface}
-                    onRefresh={refreshQueue}
-                />
-            }
+            refreshControl={<RefreshControl {...refreshProps} />}
             onEndReached={() => {
                 if (queue.hasNextPage && !queue.isFetching && !queue.isError)
                     queue.fetchNextPage()

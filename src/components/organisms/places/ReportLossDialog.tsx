@@ -17,8 +17,8 @@ interface ReportLossDialogProps {
 
 const describeLoss = ({ objects }: PlaceDetails): string =>
     objects.length === 0
-        ? 'It has no live reports. This can’t be undone.'
-        : `This also removes its ${formatCount(objects.length, 'live report')} and can’t be undone. No one’s trust changes.`
+        ? 'It has no live reports. Any hidden ones are removed, and this can’t be undone.'
+        : `This also removes its ${formatCount(objects.length, 'live report')} and any hidden ones. No one’s trust changes, and it can’t be undone.`
 
 /** Confirms a change that deletes the reports at a place. It offers confirmLabel only once it can list them. */
 const ReportLossDialog: React.FC<ReportLossDialogProps> = ({
