@@ -1,6 +1,6 @@
 import {
-    API_URL,
     PREVIEW_URL,
+    createWebServers,
     getLaunchOptions,
 } from './e2e/support/environment'
 import { defineConfig } from '@playwright/test'
@@ -21,25 +21,5 @@ export default defineConfig({
         launchOptions: getLaunchOptions(),
         screenshot: 'only-on-failure',
     },
-    webServer: [
-        {
-            command: 'node --import tsx dev/server.ts --temporary --no-demo',
-            cwd: 'server',
-            url: `${API_URL}/health`,
-            env: {
-                PORT: new URL(API_URL).port,
-                HOST: '127.0.0.1',
-                CORS_ORIGINS: PREVIEW_URL,
-                IP_REQUEST_LIMIT: '100000',
-                IP_NEW_DEVICE_LIMIT: '100000',
-            },
-            gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
-        },
-        {
-            command: `vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts --host 127.0.0.1 --port ${new URL(PREVIEW_URL).port}`,
-            url: PREVIEW_URL,
-            env: { VITE_API_URL: API_URL },
-            timeout: 300_000,
-        },
-    ],
+    webServer: createWebServers({ hasDemoData: false }),
 })

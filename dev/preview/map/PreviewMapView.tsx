@@ -124,6 +124,9 @@ const PreviewMapView: React.FC<MapViewProps> = props => {
         const created = createMap()
         created.touchZoomRotate.disableRotation()
         created.on('moveend', () => emitRegion(created))
+        // Screenshots wait until no map is busy.
+        created.on('render', () => (created.getContainer().ariaBusy = 'true'))
+        created.on('idle', () => (created.getContainer().ariaBusy = 'false'))
         listenForPresses(created, (lngLat, isLong) => emitPress(lngLat, isLong))
         mapRef.current = created
         setMap(created)

@@ -1,5 +1,10 @@
+import {
+    ActivityIndicator,
+    type StyleProp,
+    StyleSheet,
+    type ViewStyle,
+} from 'react-native'
 import { BUTTON_HEIGHT, RADIUS, TOUCH_TARGET } from '../../theme/metrics'
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { Button } from 'react-native-paper'
 import type { IconName } from '../../theme/icons'
 import React from 'react'
@@ -16,6 +21,10 @@ interface PillButtonProps {
     isLoading?: boolean
     style?: StyleProp<ViewStyle>
 }
+
+const renderSpinner = ({ color }: { color: string }): React.ReactElement => (
+    <ActivityIndicator aria-hidden size="small" color={color} />
+)
 
 const PillButton: React.FC<PillButtonProps> = ({
     label,
@@ -37,9 +46,8 @@ const PillButton: React.FC<PillButtonProps> = ({
             accessibilityLabel={label}
             buttonColor={variant === 'filled' ? tint : undefined}
             textColor={variant === 'filled' ? palette.onAccent : tint}
-            icon={icon}
+            icon={isLoading ? renderSpinner : icon}
             disabled={isDisabled || isLoading}
-            loading={isLoading}
             maxFontSizeMultiplier={1.3}
             onPress={() => onPress()}
             style={[styles.button, style]}

@@ -3,25 +3,13 @@ import {
     MIN_RADIUS_M,
     RADIUS_STEP_M,
 } from '../../../domain/scan-limits'
+import RadiusSlider, { type RadiusSliderProps } from '../RadiusSlider'
 import React from 'react'
 import RoundButton from '../../atoms/RoundButton'
-import SliderField from '../../molecules/SliderField'
 import Stack from '../../atoms/Stack'
 import { StyleSheet } from 'react-native'
-import { formatDistance } from '../../../utils/format'
-import { selectUnits } from '../../../store/slices/settings-slice'
-import { useAppSelector } from '../../../hooks/use-app-store'
 
-interface RadiusControlsProps {
-    radiusM: number
-    onChange: (radiusM: number) => void
-}
-
-const RadiusControls: React.FC<RadiusControlsProps> = ({
-    radiusM,
-    onChange,
-}) => {
-    const units = useAppSelector(selectUnits)
+const RadiusControls: React.FC<RadiusSliderProps> = ({ radiusM, onChange }) => {
     return (
         <Stack isRow gap={4} style={styles.controls}>
             <RoundButton
@@ -31,15 +19,7 @@ const RadiusControls: React.FC<RadiusControlsProps> = ({
                 onPress={() => onChange(radiusM - RADIUS_STEP_M)}
             />
             <Stack isFlexible>
-                <SliderField
-                    label="Radius"
-                    valueText={formatDistance(radiusM, units)}
-                    value={radiusM}
-                    minimum={MIN_RADIUS_M}
-                    maximum={MAX_RADIUS_M}
-                    step={RADIUS_STEP_M}
-                    onChange={onChange}
-                />
+                <RadiusSlider radiusM={radiusM} onChange={onChange} />
             </Stack>
             <RoundButton
                 icon="plus"

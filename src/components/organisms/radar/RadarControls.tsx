@@ -1,8 +1,3 @@
-import {
-    MAX_RADIUS_M,
-    MIN_RADIUS_M,
-    RADIUS_STEP_M,
-} from '../../../domain/scan-limits'
 import RadarScope, { type Blip } from '../../molecules/RadarScope'
 import React, { useMemo } from 'react'
 import {
@@ -13,25 +8,21 @@ import {
     mapFocusRequested,
     selectPosition,
 } from '../../../store/slices/session-slice'
-import {
-    selectUnits,
-    settingsChanged,
-} from '../../../store/slices/settings-slice'
 import { useAppDispatch, useAppSelector } from '../../../hooks/use-app-store'
 import AppText from '../../atoms/AppText'
 import Card from '../../atoms/Card'
 import NoticeBanner from '../../molecules/NoticeBanner'
 import type { RadarSection } from '../../../domain/radar-sections'
+import RadiusSlider from '../RadiusSlider'
 import ScanButton from '../ScanButton'
 import type { Shape } from '../../../types/geometry'
-import SliderField from '../../molecules/SliderField'
 import Stack from '../../atoms/Stack'
-import { formatDistance } from '../../../utils/format'
 import { getEntryAppearance } from '../../../theme/appearance'
 import { selectActiveArea } from '../../../store/slices/areas-slice'
 import { selectEvaluatedAt } from '../../../store/selectors/feed-selectors'
 import { selectRadarSections } from '../../../store/selectors/map-selectors'
 import { selectScanShape } from '../../../store/selectors/scan-selectors'
+import { settingsChanged } from '../../../store/slices/settings-slice'
 import { useIsScanning } from '../../../hooks/use-scan'
 import { useWindowDimensions } from 'react-native'
 
@@ -67,7 +58,6 @@ const RadarControls: React.FC = () => {
     const position = useAppSelector(selectPosition)
     const isPannedAway = useAppSelector(state => state.session.isPannedAway)
     const radiusM = useAppSelector(state => state.settings.radiusM)
-    const units = useAppSelector(selectUnits)
     const now = useAppSelector(selectEvaluatedAt)
     const blips = useMemo(
         () => (shape ? buildBlips(sections, shape, now) : []),
@@ -94,13 +84,8 @@ const RadarControls: React.FC = () => {
                                 </AppText>
                             </Stack>
                         ) : (
-                            <SliderField
-                                label="Radius"
-                                valueText={formatDistance(radiusM, units)}
-                                value={radiusM}
-                                minimum={MIN_RADIUS_M}
-                                maximum={MAX_RADIUS_M}
-                                step={RADIUS_STEP_M}
+                            <RadiusSlider
+                                radiusM={radiusM}
                                 onChange={value =>
                                     dispatch(
                                         settingsChanged({ radiusM: value }),
