@@ -1,3 +1,4 @@
+import { OLDEST_FIRST, listMergedReports } from '../reports/queries.ts'
 import type { QueueEntry, QueuePage, QueueQuery } from './schemas.ts'
 import { buildObjectFields, mergeReports } from '../../rules/live-objects.ts'
 import {
@@ -11,7 +12,6 @@ import type { Static } from 'typebox'
 import { formatTime } from '../../rules/time.ts'
 import { getPlaceId } from '../../rules/reports.ts'
 import { listFlags } from '../flags/queries.ts'
-import { listMergedReports } from '../reports/queries.ts'
 
 const PAGE_SIZE = 20
 
@@ -23,27 +23,45 @@ interface QueueRow {
     trust: number | null
 }
 
-/** SQL for the oldest report of each object among the reports that match condition. */
+const NIL_UUID = '00000000-0000-0000-0000-000000000000'
+
+const ASCENDING = { comparison: '>', direction: 'ASC', startTime: '-infinity' }
+const DESCENDING = { comparison: '<', direction: 'DESC', startTime: 'infinity' }
+
+/** SQL for the $3 rows of source that follow the cursor ($1, $2). */
+const selectPage = (
+    source: string,
+    { comparison, direction }: typeof ASCENDING,
+): string => `(
+    SELECT * FROM (${source}) AS entries WHERE (sort_time, id) ${comparison} ($1::timestamptz, $2::uuid)
+    ORDER BY sort_time ${direction}, id ${direction} LIMIT $3)`
+
+/**
+ * SQL for the oldest report of each object among the reports that match condition. With condition in
+ * FILTER, the subquery can use only the index on merge_id, whatever the table's statistics are.
+ */
 const selectFirstReports = (sortColumn: string, condition: string): string => `
     SELECT id, merge_id, ${sortColumn} AS sort_time, device_id FROM reports AS first
-    WHERE ${condition} AND NOT EXISTS (
-        SELECT FROM reports WHERE merge_id = first.merge_id AND ${condition}
-          AND (reported_at, sequence_number) < (first.reported_at, first.sequence_number))`
+    WHERE ${condition} AND id = (
+        SELECT (array_agg(id ${OLDEST_FIRST}) FILTER (WHERE ${condition}))[1]
+        FROM reports WHERE merge_id = first.merge_id)`
 
 const VIEWS = {
     pending: {
-        rows: `${selectFirstReports('queued_at', 'queued_at IS NOT NULL')}
-               UNION ALL SELECT id, NULL, queued_at, updated_by FROM places WHERE queued_at IS NOT NULL`,
-        comparison: '>',
-        direction: 'ASC',
+        sources: [
+            selectFirstReports('queued_at', 'queued_at IS NOT NULL'),
+            'SELECT id, NULL::uuid, queued_at AS sort_time, updated_by FROM places WHERE queued_at IS NOT NULL',
+        ],
+        order: ASCENDING,
     },
     hidden: {
-        rows: selectFirstReports(
-            'reported_at',
-            'is_hidden AND queued_at IS NULL',
-        ),
-        comparison: '<',
-        direction: 'DESC',
+        sources: [
+            selectFirstReports(
+                'reported_at',
+                'is_hidden AND queued_at IS NULL',
+            ),
+        ],
+        order: DESCENDING,
     },
 }
 
@@ -51,15 +69,20 @@ const listQueueRows = async (
     database: Database,
     { view = 'pending', cursor }: Static<typeof QueueQuery>,
 ): Promise<QueueRow[]> => {
-    const { rows: source, comparison, direction } = VIEWS[view]
-    const [cursorTime, cursorId] = cursor?.split('_') ?? []
+    const { sources, order } = VIEWS[view]
+    const [cursorTime, cursorId = NIL_UUID] = cursor?.split('_') ?? []
+    // Limiting each source before the union lets it read its index in order and stop after one page.
+    const pages = sources.map(source => selectPage(source, order))
     const { rows } = await database.query<QueueRow>(
         `SELECT id, merge_id AS "mergeId", sort_time AS "sortTime",
                 (SELECT trust FROM devices WHERE devices.id = device_id) AS trust
-         FROM (${source}) AS entries
-         WHERE $1::timestamptz IS NULL OR (sort_time, id) ${comparison} ($1, $2::uuid)
-         ORDER BY sort_time ${direction}, id ${direction} LIMIT $3`,
-        [cursorTime && new Date(Number(cursorTime)), cursorId, PAGE_SIZE + 1],
+         FROM ${selectPage(pages.join(' UNION ALL '), order)} AS page
+         ORDER BY sort_time ${order.direction}, id ${order.direction}`,
+        [
+            cursorTime ? new Date(Number(cursorTime)) : order.startTime,
+            cursorId,
+            PAGE_SIZE + 1,
+        ],
     )
     return rows
 }
