@@ -124,6 +124,31 @@ describe('a long press on the map', () => {
     })
 })
 
+describe('an existing place', () => {
+    it('opens from its sheet instead of the nearest one', async () => {
+        const { client } = await launchAndScan({
+            places: [PLACES.nearStop, PLACES.farStop],
+        })
+        await press('button', /^Café Müller/)
+        await flushUpdates(500)
+
+        await press('button', /lure$/i)
+
+        expect(await sendReport(client)).toMatchObject({
+            type: 'lure',
+            placeId: PLACES.farStop.id,
+        })
+    })
+
+    it('opens a report when it is picked in the Place form', async () => {
+        await launchForm('Place')
+
+        await press('button', /^Fern Fountain/)
+
+        expect(screen.getByRole('radio', { name: 'Quest' })).toBeChecked()
+    })
+})
+
 describe('"Add the boss"', () => {
     it("keeps the egg's gym, tier and start", async () => {
         const egg = raidFactory.build({

@@ -97,7 +97,7 @@ const useStyles = createThemedStyles(palette => ({
         flexGrow: 1,
         minHeight: TOUCH_TARGET,
         alignItems: 'center',
-        justifyContent: 'center',
+
         paddingVertical: 4,
         borderRadius: RADIUS.chip,
         borderWidth: 1,

@@ -11,7 +11,7 @@ export interface RelativeTimeChoice {
     isEstimate?: boolean
 }
 
-export interface ExactTimeChoice {
+interface ExactTimeChoice {
     kind: 'exact'
     time: number
     isEstimate?: boolean
@@ -37,7 +37,7 @@ export const createExactChoice = (apiTime: string): ExactTimeChoice => ({
     time: Date.parse(apiTime),
 })
 
-export interface TimeBounds {
+interface TimeBounds {
     minimum: number
     maximum: number
 }

@@ -104,6 +104,8 @@ const DefendersField: React.FC<DefendersFieldProps> = ({
     )
 }
 
-const styles = StyleSheet.create({ cp: { width: 80, paddingBottom: 6 } })
+const styles = StyleSheet.create({
+    cp: { width: 80, paddingTop: 4, paddingBottom: 10 },
+})
 
 export default DefendersField

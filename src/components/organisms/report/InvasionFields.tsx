@@ -12,9 +12,9 @@ import { CREATURE_TYPES } from '../../../types/species'
 import ChipGroup from '../../molecules/ChipGroup'
 import OptionPickerField from './OptionPickerField'
 import React from 'react'
+import ReportTimeField from './ReportTimeField'
 import SegmentedControl from '../../molecules/SegmentedControl'
 import { TYPE_ICONS } from '../../../theme/icons'
-import TimeField from './TimeField'
 import TitledGroup from '../../molecules/TitledGroup'
 import { capitalizeText } from '../../../utils/format'
 
@@ -93,18 +93,12 @@ const InvasionFields: React.FC<ReportFieldsProps> = ({ reportForm }) => {
                     This reports {BOSS_NAME} himself. For a decoy, choose Grunt.
                 </AppText>
             )}
-            <ReportField
+            <ReportTimeField
                 reportForm={reportForm}
                 name="end"
-                render={field => (
-                    <TimeField
-                        title="Ends in"
-                        choices={INVASION_END_CHOICES}
-                        range={INVASION_END_RANGE}
-                        reportedAt={reportForm.reportedAt}
-                        {...field}
-                    />
-                )}
+                title="Ends in"
+                choices={INVASION_END_CHOICES}
+                range={INVASION_END_RANGE}
             />
         </>
     )

@@ -8,7 +8,7 @@ import type { IconName } from '../../../theme/icons'
 import type { LureKind } from '../../../types/models'
 import OptionGrid from '../../molecules/OptionGrid'
 import React from 'react'
-import TimeField from './TimeField'
+import ReportTimeField from './ReportTimeField'
 import TitledGroup from '../../molecules/TitledGroup'
 
 const LURE_ICONS: Record<LureKind, IconName> = {
@@ -42,18 +42,12 @@ const LureFields: React.FC<ReportFieldsProps> = ({ reportForm }) => (
                 </TitledGroup>
             )}
         />
-        <ReportField
+        <ReportTimeField
             reportForm={reportForm}
             name="end"
-            render={field => (
-                <TimeField
-                    title="Ends in"
-                    choices={LURE_END_CHOICES}
-                    range={LURE_END_RANGE}
-                    reportedAt={reportForm.reportedAt}
-                    {...field}
-                />
-            )}
+            title="Ends in"
+            choices={LURE_END_CHOICES}
+            range={LURE_END_RANGE}
         />
     </>
 )

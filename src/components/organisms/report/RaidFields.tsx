@@ -9,6 +9,7 @@ import ReportField, { type ReportFieldsProps } from './ReportField'
 import ChoiceChip from '../../atoms/ChoiceChip'
 import { RAID_TIER_LABELS } from '../../../utils/labels'
 import React from 'react'
+import ReportTimeField from './ReportTimeField'
 import SegmentedControl from '../../molecules/SegmentedControl'
 import SpeciesField from './SpeciesField'
 import Stack from '../../atoms/Stack'
@@ -80,23 +81,15 @@ const RaidFields: React.FC<ReportFieldsProps> = ({ reportForm }) => {
                 )}
             />
             {raidPhase === 'upcoming' ? (
-                <ReportField
-                    key="raidStart"
+                <ReportTimeField
                     reportForm={reportForm}
                     name="raidStart"
-                    render={field => (
-                        <TimeField
-                            title={texts.startTitle}
-                            choices={RAID_START_CHOICES}
-                            range={RAID_START_RANGE}
-                            reportedAt={reportForm.reportedAt}
-                            {...field}
-                        />
-                    )}
+                    title={texts.startTitle}
+                    choices={RAID_START_CHOICES}
+                    range={RAID_START_RANGE}
                 />
             ) : (
                 <ReportField
-                    key="raidEnd"
                     reportForm={reportForm}
                     name="raidEnd"
                     render={field => (

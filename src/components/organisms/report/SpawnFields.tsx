@@ -1,9 +1,9 @@
 import { DESPAWN_CHOICES, DESPAWN_RANGE } from '../../../utils/forms/spawn-form'
 import ReportField, { type ReportFieldsProps } from './ReportField'
 import React from 'react'
+import ReportTimeField from './ReportTimeField'
 import SpawnStatsFields from './SpawnStatsFields'
 import SpeciesField from './SpeciesField'
-import TimeField from './TimeField'
 
 const SpawnFields: React.FC<ReportFieldsProps> = ({ reportForm }) => (
     <>
@@ -12,18 +12,12 @@ const SpawnFields: React.FC<ReportFieldsProps> = ({ reportForm }) => (
             name="species"
             render={field => <SpeciesField title="Species" {...field} />}
         />
-        <ReportField
+        <ReportTimeField
             reportForm={reportForm}
             name="despawn"
-            render={field => (
-                <TimeField
-                    title="Disappears in"
-                    choices={DESPAWN_CHOICES}
-                    range={DESPAWN_RANGE}
-                    reportedAt={reportForm.reportedAt}
-                    {...field}
-                />
-            )}
+            title="Disappears in"
+            choices={DESPAWN_CHOICES}
+            range={DESPAWN_RANGE}
         />
         <SpawnStatsFields reportForm={reportForm} />
     </>
