@@ -16,15 +16,14 @@ import StateMessage from '../../components/molecules/StateMessage'
 import TrustCard from '../../components/organisms/my-reports/TrustCard'
 import { selectIsOnline } from '../../store/slices/session-slice'
 import { useAppSelector } from '../../hooks/use-app-store'
-import { useAppTheme } from '../../theme/themes'
 import { useOwnReports } from '../../hooks/use-own-reports'
 import { useProfile } from '../../hooks/use-profile'
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh'
 import { useShowOnMap } from '../../hooks/use-show-on-map'
 
 const MyReportsScreen: React.FC<RootScreenProps<'MyReports'>> = ({
     navigation,
 }) => {
-    const { palette } = useAppTheme()
     const isOnline = useAppSelector(selectIsOnline)
     const showOnMap = useShowOnMap()
     const profile = useProfile()
@@ -35,14 +34,11 @@ const MyReportsScreen: React.FC<RootScreenProps<'MyReports'>> = ({
         isFetchNextPageError,
         fetchNextPage,
     } = query
-    const [isRefreshing, setIsRefreshing] = useState(false)
     const [reportToDelete, setReportToDelete] = useState<OwnReport>()
 
-    const refreshData = async (): Promise<void> => {
-        setIsRefreshing(true)
-        await Promise.all([query.refetch(), profile.refetch()])
-        setIsRefreshing(false)
-    }
+    const refreshData = (): Promise<unknown> =>
+        Promise.all([query.refetch(), profile.refetch()])
+    const refreshProps = usePullToRefresh(refreshData)
 
     const header = (
         <Stack gap={12} style={styles.header}>
@@ -120,15 +116,7 @@ const MyReportsScreen: React.FC<RootScreenProps<'MyReports'>> = ({
                 keyExtractor={report => report.id}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}
-                refreshControl={
-                    <RefreshControl
-                        refreshing={isRefreshing}
-                        tintColor={palette.accent}
-                        colors={[palette.accent]}
-                        progressBackgroundColor={palette.surface}
-                        onRefresh={refreshData}
-                    />
-                }
+                refreshControl={<RefreshControl {...refreshProps} />}
                 onEndReached={() => {
                     if (
                         isOnline &&
