@@ -113,8 +113,10 @@ CREATE TABLE live_objects (
     group_key text NOT NULL,
     lat latitude NOT NULL,
     lon longitude NOT NULL,
-    -- The devices whose reports the object shows; the first one supplies reporterTrust.
+    -- The devices whose reports the object shows; the first one is its reporter.
     device_ids uuid[] NOT NULL,
+    -- A copy of devices.trust. Looking it up per object was over a third of a scan's CPU time.
+    reporter_trust smallint NOT NULL,
     -- Later than the report time while a newer report at the same place covers the object.
     visible_from timestamptz NOT NULL,
     visible_until timestamptz NOT NULL,
@@ -127,6 +129,15 @@ CREATE INDEX live_weather_location_idx ON live_objects USING gist (point(lon, la
     WHERE type = 'weather';
 CREATE INDEX ON live_objects (group_key);
 CREATE INDEX ON live_objects (visible_until);
+CREATE INDEX live_objects_reporter_idx ON live_objects ((device_ids[1]));
+
+CREATE FUNCTION copy_reporter_trust() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE live_objects SET reporter_trust = NEW.trust WHERE device_ids[1] = NEW.id;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER copy_reporter_trust AFTER UPDATE OF trust ON devices
+    FOR EACH ROW WHEN (OLD.trust <> NEW.trust) EXECUTE FUNCTION copy_reporter_trust();
 
 CREATE TABLE flags (
     report_id uuid NOT NULL REFERENCES reports ON DELETE CASCADE,

@@ -52,10 +52,10 @@ export const runJobs = async ({
     clock,
 }: Pick<AppContext, 'pool' | 'clock'>): Promise<void> => {
     const now = clock.now()
-    await repeatBatches(() => creditEndedReports(pool, now))
     await repeatBatches(() =>
         deleteRowsUntil(pool, 'live_objects', 'visible_until', now),
     )
+    await repeatBatches(() => creditEndedReports(pool, now))
     await repeatBatches(() =>
         deleteRowsUntil(pool, 'reports', 'end_at', now - REPORT_RETENTION_MS),
     )

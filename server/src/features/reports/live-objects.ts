@@ -18,7 +18,7 @@ export interface MapUpdate {
 
 /** SQL for the JSON text of a live_objects row, as seen by the device whose id is the SQL viewerId. */
 export const buildObjectJson = (viewerId: string): string => `
-    '{' || body || (',"reporterTrust":' || (SELECT trust FROM devices WHERE devices.id = device_ids[1])
+    '{' || body || (',"reporterTrust":' || reporter_trust
     || CASE WHEN ${viewerId} = ANY(device_ids) THEN ',"isOwn":true}' ELSE ',"isOwn":false}' END)`
 
 /** SQL that is true if a live_objects row is visible at the time $2. */
@@ -41,8 +41,12 @@ export const insertLiveObjects = async (
             body: JSON.stringify(fields).slice(1, -1),
         }),
     )
+    const columns =
+        'id, type, group_key, lat, lon, device_ids, visible_from, visible_until, body'
     await transaction.query(
-        'INSERT INTO live_objects SELECT * FROM json_populate_recordset(NULL::live_objects, $1)',
+        `INSERT INTO live_objects (${columns}, reporter_trust)
+         SELECT ${columns}, (SELECT trust FROM devices WHERE devices.id = device_ids[1])
+         FROM json_populate_recordset(NULL::live_objects, $1)`,
         [JSON.stringify(rows)],
     )
 }
@@ -94,6 +98,12 @@ export const rebuildLiveObjects = async (
     for (const report of reports) {
         reportsByGroupKey.get(getGroupKey(report))!.push(report)
     }
+    // A concurrent change of trust would miss the uncommitted rows, so it waits. Like such a change,
+    // this locks devices before live_objects.
+    await transaction.query(
+        'SELECT FROM devices WHERE id = ANY($1) ORDER BY id FOR SHARE',
+        [reports.map(report => report.deviceId)],
+    )
     await transaction.query(
         'DELETE FROM live_objects WHERE group_key = ANY($1)',
         [[...reportsByGroupKey.keys()]],
