@@ -5,6 +5,8 @@ import { test as base } from './fixtures'
 import { createMemoryApi } from '../../dev/memory-api/memory-api'
 import { randomUUID } from 'node:crypto'
 
+export const PERFECT_IVS = { ivAtk: 15, ivDef: 15, ivSta: 15 }
+
 const connectToServer = () => {
     const config = { baseURL: API_URL, proxy: false }
     return {

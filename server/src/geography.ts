@@ -1,9 +1,12 @@
+import { find as findTimeZones, setCache } from 'geo-tz'
 import { DateTime } from 'luxon'
 import type { Geography } from './rules/resolve-report.ts'
-import { find as findTimeZones } from 'geo-tz'
 import { s2 } from 's2js'
 
 const DEGREES_PER_RADIAN = 180 / Math.PI
+
+// The default cache of decoded tiles is unbounded, and a lookup without it is as fast.
+setCache({ store: { get: () => undefined, set: () => {} } })
 
 export const geography: Geography = {
     getCellToken: ({ lat, lon }, level) =>

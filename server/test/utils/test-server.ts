@@ -79,6 +79,14 @@ export const setUpTestServer = () => {
         /** Submits a report from a new device. */
         addReport: input => server.createDevice().addReport(input),
 
+        reportAtNewPlace: async (kind, input) =>
+            server
+                .createDevice()
+                .report({
+                    ...input,
+                    placeId: (await server.addPlace({ kind })).id,
+                }),
+
         /** Returns what a new device sees. */
         scan: (center?, radius?) =>
             expectSuccess(server.createDevice().scan(center, radius)),
