@@ -46,10 +46,10 @@ export class Phone {
             .click()
     }
 
-    closeSheet(label = 'Details') {
-        return this.getButton(`Close ${label}`).click({
-            position: { x: 20, y: 130 },
-        })
+    async closeSheet(label = 'Details') {
+        const backdrop = this.getButton(`Close ${label}`)
+        await backdrop.click({ position: { x: 20, y: 130 } })
+        await backdrop.waitFor({ state: 'detached' })
     }
 
     /** Changes the simulated phone's state, such as { isOnline: false }. */

@@ -1,10 +1,13 @@
 import { DAY_MS, HOUR_MS } from '../../src/rules/limits.ts'
 import { DEMO_PLACES, EVENT_STOP, SUGGESTED_PLACE } from './places.ts'
 import {
+    FLAG_COUNTS,
+    LOW_TRUST_SPECIES_ID,
     NEARBY_SPAWNS,
     buildPlaceReports,
     buildSpawn,
     createCommonSpawn,
+    createDistantOffset,
 } from './reports.ts'
 import type { Place, ReportInput } from '../../src/rules/types.ts'
 import {
@@ -29,13 +32,7 @@ import { insertDevice } from '../../src/features/devices/queries.ts'
 import { resolvePlace } from '../../src/rules/places.ts'
 
 const DISTANT_SPAWN_COUNT = 45
-const LOW_TRUST_SPECIES_ID = 133
 const FLAG_REASONS = ['Not there', 'Wrong species', 'Spam']
-/** Species that are reported falsely, with the number of flags that each report gets. */
-const FLAG_COUNTS = new Map([
-    [201, 1],
-    [150, 3],
-])
 
 const getPlaceId = (index: number): string =>
     `de300000-0000-4000-8000-${String(index).padStart(12, '0')}`
@@ -103,10 +100,6 @@ const listMissingReports = async (
     const liveSpeciesIds = liveInputs.flatMap(input =>
         input.type === 'spawn' ? input.speciesId : [],
     )
-    const nearbySpawns = [
-        ...NEARBY_SPAWNS,
-        ...[...FLAG_COUNTS.keys()].map(speciesId => ({ speciesId })),
-    ]
     const distantCount = Math.max(
         0,
         DISTANT_SPAWN_COUNT - liveSpeciesIds.length,
@@ -119,18 +112,11 @@ const listMissingReports = async (
         )
 
     return [
-        ...nearbySpawns
-            .map((template, index) =>
-                buildSpawn(template, index * 2.4, 110 + index * 32, now),
-            )
-            .filter(spawn => !liveSpeciesIds.includes(spawn.speciesId)),
+        ...NEARBY_SPAWNS.map(([template, offset]) =>
+            buildSpawn(template, offset, now),
+        ).filter(spawn => !liveSpeciesIds.includes(spawn.speciesId)),
         ...Array.from({ length: distantCount }, () =>
-            buildSpawn(
-                createCommonSpawn(),
-                Math.random() * 2 * Math.PI,
-                randomInt(430, 1100),
-                now,
-            ),
+            buildSpawn(createCommonSpawn(), createDistantOffset(), now),
         ),
         ...places
             .flatMap(place => buildPlaceReports(place, now))

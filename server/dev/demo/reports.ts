@@ -8,23 +8,38 @@ import { MINUTE_MS } from '../../src/rules/limits.ts'
 import { formatTime } from '../../src/rules/time.ts'
 import { randomInt } from 'node:crypto'
 
+export const LOW_TRUST_SPECIES_ID = 133
+/** Species that are reported falsely, with the number of flags that each report gets. */
+export const FLAG_COUNTS = new Map([
+    [201, 1],
+    [150, 3],
+])
+
 type SpawnTemplate = Omit<SpawnInput, 'type' | 'lat' | 'lon' | 'despawnAt'>
 type WithoutPlace<Input> = Input extends unknown
     ? Omit<Input, 'placeId'>
     : never
 type PlaceTemplate = WithoutPlace<PlaceReportInput>
 
-/** The spawns near DEMO_CENTER. They cover each combination of known and unknown stats. */
-export const NEARBY_SPAWNS: SpawnTemplate[] = [
-    { speciesId: 443, level: 20, ivAtk: 15, ivDef: 15, ivSta: 15 },
-    { speciesId: 258, level: 18, ivAtk: 0, ivDef: 14, ivSta: 14 },
-    { speciesId: 4, level: 27, ivAtk: 13, ivDef: 10, ivSta: 14 },
-    { speciesId: 374, level: 12, ivAtk: 1, ivDef: 15, ivSta: 13 },
-    { speciesId: 133 },
-    { speciesId: 147, level: 20, cp: 540 },
-    { speciesId: 37, form: 'Alola', isDespawnEstimated: true },
-    { speciesId: 1, level: 31, ivAtk: 9, ivDef: 12, ivSta: 7 },
-    { speciesId: 25, level: 8, ivAtk: 14, ivDef: 15, ivSta: 14 },
+/** Meters east and north of DEMO_CENTER. */
+type Offset = [eastM: number, northM: number]
+
+/** They cover each combination of known and unknown stats, and each state of trust and flags. */
+export const NEARBY_SPAWNS: [SpawnTemplate, Offset][] = [
+    [
+        { speciesId: 443, level: 20, ivAtk: 15, ivDef: 15, ivSta: 15 },
+        [-110, -20],
+    ],
+    [{ speciesId: 258, level: 18, ivAtk: 0, ivDef: 14, ivSta: 14 }, [105, 75]],
+    [{ speciesId: 4, level: 27, ivAtk: 13, ivDef: 10, ivSta: 14 }, [185, -150]],
+    [{ speciesId: 374, level: 12, ivAtk: 1, ivDef: 15, ivSta: 13 }, [-60, 195]],
+    [{ speciesId: LOW_TRUST_SPECIES_ID }, [-100, -255]],
+    [{ speciesId: 147, level: 20, cp: 540 }, [165, 325]],
+    [{ speciesId: 37, form: 'Alola', isDespawnEstimated: true }, [-285, 175]],
+    [{ speciesId: 1, level: 31, ivAtk: 9, ivDef: 12, ivSta: 7 }, [-285, -230]],
+    [{ speciesId: 25, level: 8, ivAtk: 14, ivDef: 15, ivSta: 14 }, [305, 120]],
+    [{ speciesId: 201 }, [85, -420]],
+    [{ speciesId: 150 }, [-200, -400]],
 ]
 
 const COMMON_SPECIES_IDS = [
@@ -45,19 +60,23 @@ export const createCommonSpawn = (): SpawnTemplate => ({
     ivSta: randomInt(16),
 })
 
-/** Positions a spawn at a bearing in radians and a distance from DEMO_CENTER. */
+export const createDistantOffset = (): Offset => {
+    const bearing = Math.random() * 2 * Math.PI
+    const distanceM = randomInt(520, 1100)
+    return [distanceM * Math.sin(bearing), distanceM * Math.cos(bearing)]
+}
+
 export const buildSpawn = (
     template: SpawnTemplate,
-    bearing: number,
-    distanceM: number,
+    [eastM, northM]: Offset,
     now: number,
 ): SpawnInput => ({
     ...template,
     type: 'spawn',
-    lat: DEMO_CENTER.lat + distanceM * Math.cos(bearing) * DEGREES_PER_METER,
+    lat: DEMO_CENTER.lat + northM * DEGREES_PER_METER,
     lon:
         DEMO_CENTER.lon +
-        (distanceM * Math.sin(bearing) * DEGREES_PER_METER) /
+        (eastM * DEGREES_PER_METER) /
             Math.cos((DEMO_CENTER.lat * Math.PI) / 180),
     despawnAt: formatMinutesAhead(
         now,

@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../theme/themes'
 import { useReducedMotion } from 'react-native-reanimated'
 
 const MAX_HEIGHT_FRACTION = 0.82
+const BACKDROP_OPACITY = 0.5
 
 interface BottomSheetProps extends React.PropsWithChildren {
     label: string
@@ -41,6 +42,7 @@ const BottomSheet: React.FC<BottomSheetProps> = ({
         <ActionSheet
             ref={sheetRef}
             gestureEnabled
+            defaultOverlayOpacity={BACKDROP_OPACITY}
             animated={!isMotionReduced}
             onClose={() => onClose()}
             backdropProps={{ role: 'button', 'aria-label': `Close ${label}` }}
