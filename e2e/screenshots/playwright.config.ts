@@ -17,7 +17,11 @@ export default {
     projects: ['dark', 'light'].flatMap(colorScheme =>
         VIEWPORTS.map(viewport => ({
             name: `${colorScheme}-${viewport.width}`,
-            use: { colorScheme, viewport },
+            use: {
+                colorScheme,
+                viewport,
+                contextOptions: { reducedMotion: 'reduce' },
+            },
         })),
     ),
 }

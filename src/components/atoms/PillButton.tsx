@@ -9,6 +9,7 @@ import { Button } from 'react-native-paper'
 import type { IconName } from '../../theme/icons'
 import React from 'react'
 import { useAppTheme } from '../../theme/themes'
+import { useIsNarrow } from '../../theme/use-is-narrow'
 
 interface PillButtonProps {
     label: string
@@ -37,6 +38,8 @@ const PillButton: React.FC<PillButtonProps> = ({
     style,
 }) => {
     const { palette } = useAppTheme()
+    const isNarrow = useIsNarrow()
+    const visibleIcon = isNarrow && variant !== 'text' ? undefined : icon
     const tint = isDestructive ? palette.error : palette.accent
     const isText = variant === 'text'
     return (
@@ -46,12 +49,16 @@ const PillButton: React.FC<PillButtonProps> = ({
             accessibilityLabel={label}
             buttonColor={variant === 'filled' ? tint : undefined}
             textColor={variant === 'filled' ? palette.onAccent : tint}
-            icon={isLoading ? renderSpinner : icon}
+            icon={isLoading ? renderSpinner : visibleIcon}
             disabled={isDisabled || isLoading}
             maxFontSizeMultiplier={1.3}
             onPress={() => onPress()}
             style={[styles.button, style]}
-            contentStyle={isText ? styles.textContent : styles.content}
+            contentStyle={
+                isText
+                    ? styles.textContent
+                    : [styles.content, isNarrow && styles.narrowContent]
+            }
             labelStyle={isText ? styles.textLabel : styles.label}>
             {label}
         </Button>
@@ -61,6 +68,7 @@ const PillButton: React.FC<PillButtonProps> = ({
 const styles = StyleSheet.create({
     button: { borderRadius: RADIUS.pill },
     content: { minHeight: BUTTON_HEIGHT, paddingHorizontal: 8 },
+    narrowContent: { paddingHorizontal: 3 },
     textContent: { minHeight: TOUCH_TARGET },
     label: {
         fontSize: 16,

@@ -9,6 +9,7 @@ import Icon from '../atoms/Icon'
 import type { IconName } from '../../theme/icons'
 import React from 'react'
 import Stack from '../atoms/Stack'
+import { useIsNarrow } from '../../theme/use-is-narrow'
 
 interface MapPromptCardProps extends React.PropsWithChildren {
     icon: IconName
@@ -25,9 +26,10 @@ const MapPromptCard: React.FC<MapPromptCardProps> = ({
 }) => {
     const styles = useStyles()
     const { palette } = useAppTheme()
+    const isNarrow = useIsNarrow()
     return (
         <Card style={styles.card}>
-            <Icon name={icon} size={36} color={palette.accent} />
+            {!isNarrow && <Icon name={icon} size={36} color={palette.accent} />}
             <AppText variant="rowTitle" isCentered>
                 {title}
             </AppText>

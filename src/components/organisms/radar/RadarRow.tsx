@@ -19,6 +19,7 @@ import { getEntryAppearance } from '../../../theme/appearance'
 import { objectSelected } from '../../../store/slices/session-slice'
 import { selectEvaluatedAt } from '../../../store/selectors/feed-selectors'
 import { selectUnits } from '../../../store/slices/settings-slice'
+import { useIsNarrow } from '../../../theme/use-is-narrow'
 import { useIsTooFar } from '../../../hooks/use-is-too-far'
 
 interface RadarRowProps {
@@ -31,6 +32,7 @@ const RadarRow: React.FC<RadarRowProps> = ({ entry }) => {
     const evaluatedAt = useAppSelector(selectEvaluatedAt)
     const units = useAppSelector(selectUnits)
     const isTooFar = useIsTooFar(report)
+    const isNarrow = useIsNarrow()
     return (
         <ListRow
             title={report ? getReportTitle(report, evaluatedAt) : place!.name}
@@ -48,6 +50,7 @@ const RadarRow: React.FC<RadarRowProps> = ({ entry }) => {
                     }>
                     <ObjectAvatar
                         appearance={getEntryAppearance(entry, evaluatedAt)}
+                        size={isNarrow ? 32 : 44}
                     />
                 </View>
             }
