@@ -103,8 +103,8 @@ CREATE INDEX ON reports (place_id) WHERE place_id IS NOT NULL;
 CREATE INDEX ON reports (end_at);
 CREATE INDEX reports_uncredited_idx ON reports (end_at)
     WHERE trust_delta IS NULL AND queued_at IS NULL;
-CREATE INDEX ON reports (queued_at) WHERE queued_at IS NOT NULL;
-CREATE INDEX reports_hidden_idx ON reports (reported_at) WHERE is_hidden;
+CREATE INDEX ON reports (queued_at, id) WHERE queued_at IS NOT NULL;
+CREATE INDEX reports_hidden_idx ON reports (reported_at, id) WHERE is_hidden AND queued_at IS NULL;
 
 -- The read model of scans: one row per object on the map, rebuilt from reports on every write.
 CREATE TABLE live_objects (

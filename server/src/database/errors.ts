@@ -1,5 +1,6 @@
 import pg from 'pg'
 
+const DEADLOCK_SQLSTATE = '40P01'
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/
 const SOCKET_ERROR_CODES = [
@@ -23,3 +24,6 @@ export const isDatabaseUnavailable = (
         ? UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '')
         : SOCKET_ERROR_CODES.includes(error.code ?? '') ||
           CONNECTION_MESSAGE_PATTERN.test(error.message)
+
+export const isDeadlock = (error: unknown): boolean =>
+    error instanceof pg.DatabaseError && error.code === DEADLOCK_SQLSTATE

@@ -1,4 +1,5 @@
 import { PreparingClient } from './preparing-client.ts'
+import { isDeadlock } from './errors.ts'
 import pg from 'pg'
 
 /** A pool or a transaction's client; accepted by functions that run a single statement. */
@@ -9,7 +10,6 @@ export type Transaction = pg.PoolClient
 const POOL_SIZE = 10
 const CONNECTION_TIMEOUT_MS = 2000
 const STATEMENT_TIMEOUT_MS = 5000
-const DEADLOCK_SQLSTATE = '40P01'
 const MAX_TRANSACTION_ATTEMPTS = 3
 
 /** A lost connection also rejects its pending query, which is where the error is handled. */
@@ -60,10 +60,8 @@ export const runTransaction = async <Result>(
         try {
             return await attemptTransaction(pool, run)
         } catch (error) {
-            const isDeadlock =
-                error instanceof pg.DatabaseError &&
-                error.code === DEADLOCK_SQLSTATE
-            if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error
+            if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS)
+                throw error
         }
     }
 }

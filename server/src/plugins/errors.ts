@@ -4,14 +4,13 @@ import type {
     FastifyReply,
     FastifyRequest,
 } from 'fastify'
+import { isDatabaseUnavailable, isDeadlock } from '../database/errors.ts'
 import { ApiError } from '../rules/errors.ts'
 import { SECOND_MS } from '../rules/limits.ts'
-import { isDatabaseUnavailable } from '../database/errors.ts'
 
 export const BODY_LIMIT_BYTES = 256 * 1024
 
 const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503'
-const DEADLOCK_SQLSTATE = '40P01'
 
 const convertError = (error: FastifyError): ApiError => {
     if (error.statusCode === 413) {
@@ -35,7 +34,7 @@ const convertError = (error: FastifyError): ApiError => {
             'the device or its target was deleted during the request',
         )
     }
-    if (isDatabaseUnavailable(error) || error.code === DEADLOCK_SQLSTATE) {
+    if (isDatabaseUnavailable(error) || isDeadlock(error)) {
         return new ApiError(
             'unavailable',
             'the database is unavailable',

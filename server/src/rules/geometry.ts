@@ -106,8 +106,8 @@ export const validatePolygon = (
     fieldName: string,
 ): void => {
     const spanM = Math.max(
-        ...polygon.flatMap(from =>
-            polygon.map(to => calculateDistanceM(from, to)),
+        ...polygon.flatMap((from, index) =>
+            polygon.slice(index).map(to => calculateDistanceM(from, to)),
         ),
     )
     if (spanM > MAX_POLYGON_SPAN_M) {
@@ -122,11 +122,14 @@ export const validatePolygon = (
         points[(index + 1) % points.length]!,
     ])
     if (
-        edges.some(first =>
-            edges.some(
-                second =>
-                    isStraddling(first, second) && isStraddling(second, first),
-            ),
+        edges.some((first, index) =>
+            edges
+                .slice(index)
+                .some(
+                    second =>
+                        isStraddling(first, second) &&
+                        isStraddling(second, first),
+                ),
         )
     ) {
         throw new ApiError('invalid_area', `${fieldName} must not cross itself`)

@@ -134,5 +134,6 @@ export const deleteReports = async (
     transaction: Transaction,
     ids: string[],
 ): Promise<void> => {
+    if (ids.length === 0) return
     await transaction.query('DELETE FROM reports WHERE id = ANY($1)', [ids])
 }
