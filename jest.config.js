@@ -21,10 +21,10 @@ module.exports = {
     roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/utils/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
     transformIgnorePatterns: [
         `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
     ],
-    moduleNameMapper: { '\\.ttf$': '<rootDir>/__tests__/utils/font-stub.js' },
+    moduleNameMapper: { '\\.ttf$': '<rootDir>/__tests__/support/font-stub.js' },
     testTimeout: 120_000,
 }

@@ -1,4 +1,8 @@
-import { PARK_AREA, WATCHING_SLICES, openAlerts } from '../utils/settings-flow'
+import {
+    PARK_AREA,
+    WATCHING_SLICES,
+    openAlerts,
+} from '../support/settings-flow'
 import { act, screen } from '@testing-library/react-native'
 import {
     advanceClock,
@@ -6,7 +10,7 @@ import {
     launchApp,
     press,
     typeText,
-} from '../utils/render-app'
+} from '../support/render-app'
 import { moveFromOrigin, spawnFactory } from '../../test-data/factories'
 import { FAKE_PUSH_TOKEN } from '../../dev/stand-ins/simulated-phone'
 import { TEST_DEVICE_IDS } from '../../server/dev/test-devices'

@@ -1,10 +1,10 @@
-import { WATCHING_SLICES, openSettings } from '../utils/settings-flow'
+import { WATCHING_SLICES, openSettings } from '../support/settings-flow'
 import {
     createTestServer,
     flushUpdates,
     launchApp,
     press,
-} from '../utils/render-app'
+} from '../support/render-app'
 import { DEVICE_ID_KEY } from '../../src/services/local/device-id'
 import { screen } from '@testing-library/react-native'
 import { spawnFactory } from '../../test-data/factories'

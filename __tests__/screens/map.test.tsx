@@ -18,11 +18,11 @@ import {
     flushUpdates,
     launchApp,
     press,
-} from '../utils/render-app'
+} from '../support/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
 import Supercluster from 'supercluster'
 import { TEST_DEVICE_IDS } from '../../server/dev/test-devices'
-import { launchAndScan } from '../utils/scan-objects'
+import { launchAndScan } from '../support/scan-objects'
 import { plainMap } from '../../dev/stand-ins/plain-map'
 
 const EMPTY_MESSAGE = 'Nothing reported here yet — scan or add a report.'

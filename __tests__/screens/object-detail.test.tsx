@@ -4,7 +4,7 @@ import {
     launchApp,
     press,
     typeText,
-} from '../utils/render-app'
+} from '../support/render-app'
 import {
     formatMinutesAhead,
     gymStateFactory,
@@ -17,7 +17,7 @@ import {
 } from '../../test-data/factories'
 import { screen, within } from '@testing-library/react-native'
 import { Modal } from 'react-native'
-import { launchAndScan } from '../utils/scan-objects'
+import { launchAndScan } from '../support/scan-objects'
 
 const getSheet = () => within(screen.getByLabelText('Details'))
 

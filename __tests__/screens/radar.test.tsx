@@ -3,7 +3,7 @@ import {
     flushUpdates,
     launchApp,
     press,
-} from '../utils/render-app'
+} from '../support/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
 import {
     formatMinutesAhead,
@@ -14,7 +14,7 @@ import {
     raidFactory,
     spawnFactory,
 } from '../../test-data/factories'
-import { launchAndScan } from '../utils/scan-objects'
+import { launchAndScan } from '../support/scan-objects'
 
 const openRadarWith = async options => {
     const app = await launchAndScan(options)

@@ -1,5 +1,5 @@
-import { PARK_AREA, openSettings } from '../utils/settings-flow'
-import { flushUpdates, launchApp, press } from '../utils/render-app'
+import { PARK_AREA, openSettings } from '../support/settings-flow'
+import { flushUpdates, launchApp, press } from '../support/render-app'
 import { screen } from '@testing-library/react-native'
 import { useFeedExpiry } from '../../src/hooks/use-feed-expiry'
 

@@ -1,5 +1,5 @@
-import { PARK_AREA, openSettings } from '../utils/settings-flow'
-import { launchApp, press } from '../utils/render-app'
+import { PARK_AREA, openSettings } from '../support/settings-flow'
+import { launchApp, press } from '../support/render-app'
 import { Share } from 'react-native'
 import { screen } from '@testing-library/react-native'
 import { spawnFactory } from '../../test-data/factories'

@@ -1,4 +1,4 @@
-import { advanceClock, launchApp, press, typeText } from '../utils/render-app'
+import { advanceClock, launchApp, press, typeText } from '../support/render-app'
 import { screen } from '@testing-library/react-native'
 import { spawnFactory } from '../../test-data/factories'
 

@@ -4,7 +4,7 @@ import {
     launchApp,
     press,
     typeText,
-} from '../utils/render-app'
+} from '../support/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { moveFromOrigin, placeFactory } from '../../test-data/factories'
 import { AxiosError } from 'axios'

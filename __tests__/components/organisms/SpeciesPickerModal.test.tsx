@@ -4,7 +4,7 @@ import {
     launchApp,
     press,
     typeText,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 
 const SEARCH_LABEL = 'Name or dex number'
 

@@ -5,7 +5,7 @@ import {
     layOutMap,
     renderMap,
     renderReadyMap,
-} from '../../utils/native-map'
+} from '../../support/native-map'
 import { act, fireEvent } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 

@@ -4,7 +4,7 @@ import {
     getHostMarker,
     loadNativeMap,
     renderReadyMap,
-} from '../../utils/native-map'
+} from '../../support/native-map'
 import React from 'react'
 import { screen } from '@testing-library/react-native'
 

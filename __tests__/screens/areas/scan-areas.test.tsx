@@ -9,7 +9,7 @@ import {
     launchApp,
     press,
     typeText,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 
 const PARK = {
     id: 'park',

@@ -4,12 +4,12 @@ import {
     flushUpdates,
     launchApp,
     press,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 import {
     launchModeratorApp,
     openMenuItem,
     queryMarker,
-} from '../../utils/moderation'
+} from '../../support/moderation'
 import {
     moveFromOrigin,
     placeFactory,
@@ -36,13 +36,11 @@ const addFlaggedReport = async (
 ) => {
     await reporter.post('/reports', input)
     for (const reason of reasons) {
-        await server
-            .createClient()
-            .post('/flags', {
-                targetType: input.type,
-                targetId: input.id,
-                reason,
-            })
+        await server.createClient().post('/flags', {
+            targetType: input.type,
+            targetId: input.id,
+            reason,
+        })
     }
     return input
 }

@@ -11,13 +11,13 @@ import {
     flushUpdates,
     press,
     typeText,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 import {
     fireMapEvent,
     launchModeratorApp,
     openMenuItem,
     queryMarker,
-} from '../../utils/moderation'
+} from '../../support/moderation'
 import { HOUR_MS } from '../../../src/domain/time'
 import { TEST_DEVICE_IDS } from '../../../server/dev/test-devices'
 import { screen } from '@testing-library/react-native'

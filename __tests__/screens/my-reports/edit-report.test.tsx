@@ -1,11 +1,11 @@
-import { PLACES, pickSpecies, sendReport } from '../../utils/report-form'
-import { advanceClock, press, typeText } from '../../utils/render-app'
+import { PLACES, pickSpecies, sendReport } from '../../support/report-form'
+import { advanceClock, press, typeText } from '../../support/render-app'
 import {
     formatMinutesAhead,
     raidFactory,
     spawnFactory,
 } from '../../../test-data/factories'
-import { launchMyReports } from '../../utils/my-reports'
+import { launchMyReports } from '../../support/my-reports'
 import { screen } from '@testing-library/react-native'
 
 const STATS = { ivAtk: 15, ivDef: 15, ivSta: 15, level: 20, cp: 907 }

@@ -4,14 +4,14 @@ import {
     flushUpdates,
     launchApp,
     press,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 import { formatMinutesAhead, spawnFactory } from '../../../test-data/factories'
 import {
     launchForm,
     listOwnReports,
     pickSpecies,
-} from '../../utils/report-form'
-import { launchMyReports, openMyReports } from '../../utils/my-reports'
+} from '../../support/report-form'
+import { launchMyReports, openMyReports } from '../../support/my-reports'
 import { FlashList } from '@shopify/flash-list'
 import { RefreshControl } from 'react-native'
 

@@ -10,15 +10,15 @@ import {
     launchForm,
     pickSpecies,
     sendReport,
-} from '../../utils/report-form'
+} from '../../support/report-form'
 import {
     flushUpdates,
     launchApp,
     press,
     typeText,
-} from '../../utils/render-app'
-import { fireMapEvent } from '../../utils/moderation'
-import { launchAndScan } from '../../utils/scan-objects'
+} from '../../support/render-app'
+import { fireMapEvent } from '../../support/moderation'
+import { launchAndScan } from '../../support/scan-objects'
 import { screen } from '@testing-library/react-native'
 
 const pressedPoint = moveFromOrigin(280)

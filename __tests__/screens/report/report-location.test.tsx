@@ -6,15 +6,15 @@ import {
     openForm,
     pickSpecies,
     sendReport,
-} from '../../utils/report-form'
+} from '../../support/report-form'
 import {
     createTestServer,
     launchApp,
     press,
     typeText,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 import { screen, within } from '@testing-library/react-native'
-import { fireMapEvent } from '../../utils/moderation'
+import { fireMapEvent } from '../../support/moderation'
 
 const WITHOUT_LOCATION = { phoneState: { allowsLocation: false } }
 const elsewhere = moveFromOrigin(290)

@@ -8,14 +8,14 @@ import {
     createTestServer,
     launchApp,
     press,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 import {
     launchForm,
     listOwnReports,
     openForm,
     pickSpecies,
     sendReport,
-} from '../../utils/report-form'
+} from '../../support/report-form'
 import { AxiosError } from 'axios'
 import { screen } from '@testing-library/react-native'
 

@@ -3,8 +3,8 @@ import {
     launchForm,
     pickSpecies,
     sendReport,
-} from '../../utils/report-form'
-import { press, typeText } from '../../utils/render-app'
+} from '../../support/report-form'
+import { press, typeText } from '../../support/render-app'
 import { screen } from '@testing-library/react-native'
 
 describe('the Report tab', () => {

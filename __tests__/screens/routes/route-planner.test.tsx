@@ -5,7 +5,7 @@ import {
     launchApp,
     press,
     typeText,
-} from '../../utils/render-app'
+} from '../../support/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
 import {
     formatMinutesAhead,

@@ -1,4 +1,4 @@
-import { createParser } from '../report-values'
+import { createParser } from '../../support/report-values'
 import { findSpecies } from '../../../src/domain/species'
 
 const snorlax = findSpecies(143)

@@ -3,7 +3,7 @@ import {
     chooseExactTime,
     createParser,
     formatTime,
-} from '../report-values'
+} from '../../support/report-values'
 
 const parseLure = createParser('lure')
 

@@ -1,4 +1,4 @@
-import { createParser } from '../report-values'
+import { createParser } from '../../support/report-values'
 import { findSpecies } from '../../../src/domain/species'
 
 const vulpix = findSpecies(37, 'Alola')

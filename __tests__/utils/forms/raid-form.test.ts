@@ -4,7 +4,7 @@ import {
     chooseMinutes,
     createParser,
     formatTime,
-} from '../report-values'
+} from '../../support/report-values'
 import { findSpecies } from '../../../src/domain/species'
 
 const parseRaid = createParser('raid', { raidStart: chooseMinutes(5) })

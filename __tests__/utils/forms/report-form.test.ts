@@ -11,7 +11,7 @@ import {
     toLiveReport,
     weatherFactory,
 } from '../../../test-data/factories'
-import { PLACE, formatTime } from '../report-values'
+import { PLACE, formatTime } from '../../support/report-values'
 import {
     getPrefilledValues,
     getReportFormValues,

@@ -3,7 +3,7 @@ import {
     chooseMinutes,
     createParser,
     formatTime,
-} from '../report-values'
+} from '../../support/report-values'
 import { ORIGIN } from '../../../test-data/factories'
 import { findSpecies } from '../../../src/domain/species'
 

@@ -1,5 +1,5 @@
 import { ORIGIN } from '../../../test-data/factories'
-import { createParser } from '../report-values'
+import { createParser } from '../../support/report-values'
 
 const parseWeather = createParser('weather', { condition: 'fog' })
 

@@ -1,4 +1,4 @@
-import { launchApp, press } from '../../../utils/render-app'
+import { launchApp, press } from '../../../support/render-app'
 import { buildSpawnInput } from '../../../../test-data/stats'
 import { screen } from '@testing-library/react-native'
 import { weatherFactory } from '../../../../test-data/factories'
