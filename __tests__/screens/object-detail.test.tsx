@@ -156,6 +156,16 @@ describe('"Report wrong"', () => {
         ])
     })
 
+    it('replaces a pasted control character, which the API rejects', async () => {
+        const { server } = await openSpawnSheet()
+        await press('button', 'Report wrong')
+        await typeText('Note (optional)', 'A\u0007Marill')
+
+        await press('button', 'Send')
+
+        expect(server.store.flags).toMatchObject([{ reason: 'A Marill' }])
+    })
+
     it('requires a reason', async () => {
         await openSpawnSheet()
         await press('button', 'Report wrong')

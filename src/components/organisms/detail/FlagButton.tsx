@@ -7,6 +7,7 @@ import PillButton from '../../atoms/PillButton'
 import TextField from '../../molecules/TextField'
 import { describeError } from '../../../utils/api-errors'
 import { selectIsOnline } from '../../../store/slices/session-slice'
+import { toSingleLine } from '../../../utils/forms/single-line'
 import { useAppSelector } from '../../../hooks/use-app-store'
 import { useFlagReport } from '../../../hooks/use-flag-report'
 
@@ -41,7 +42,7 @@ const FlagButton: React.FC<FlagButtonProps> = ({ report, ...buttonProps }) => {
     }
 
     const sendFlag = ({ choice, note }: NonNullable<typeof draft>): void => {
-        const reason = [choice, note.replace(/\s+/g, ' ').trim()]
+        const reason = [choice, toSingleLine(note).trimEnd()]
             .filter(Boolean)
             .join(': ')
         if (reason)
