@@ -13,6 +13,7 @@ import React, {
     useState,
 } from 'react'
 import { DEMO_CENTER } from '../../server/dev/test-devices'
+import { RADIANS_PER_DEGREE } from '../../src/domain/geometry'
 
 const VIEWPORT = { width: 390, height: 780 }
 
@@ -22,7 +23,7 @@ export const createRegion = ({ center, zoom }: MapCamera): MapRegion => {
     const latDelta =
         (degreesPerPoint *
             VIEWPORT.height *
-            Math.cos((center.lat * Math.PI) / 180)) /
+            Math.cos(center.lat * RADIANS_PER_DEGREE)) /
         2
     return {
         center,

@@ -2,7 +2,7 @@ import type { Bounds, CircleShape, Shape } from '../types/geometry'
 import type { Coordinate } from '../types/models'
 
 const EARTH_RADIUS_M = 6_371_008.8
-const RADIANS_PER_DEGREE = Math.PI / 180
+export const RADIANS_PER_DEGREE = Math.PI / 180
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
 export interface Offset {

@@ -1,12 +1,10 @@
 import type { Coordinate, Place } from '../types/models'
 import { calculateDistanceM } from './geometry'
+import { normalizeText } from './normalize-text'
 
 /** Lower case without accents, punctuation or spaces, in any script. */
 const normalizeName = (text: string): string =>
-    text
-        .normalize('NFD')
-        .toLowerCase()
-        .replace(/[\u0300-\u036f\p{P}\s]/gu, '')
+    normalizeText(text).replace(/[\p{P}\s]/gu, '')
 
 /** Matches every word of query in any order, and keeps the order of places. */
 export const searchPlaces = (places: Place[], query: string): Place[] => {

@@ -1,5 +1,6 @@
 import { ALL_SPECIES } from './species'
 import type { Species } from '../types/species'
+import { normalizeText } from './normalize-text'
 
 /** Shorter queries are within one edit of too many names. */
 const MIN_FUZZY_QUERY_LENGTH = 4
@@ -11,12 +12,10 @@ interface IndexEntry {
 
 /** Lower-case words without accents or punctuation: "Mr. Mime" gives ["mr", "mime"]. */
 const splitWords = (text: string): string[] =>
-    text
-        .normalize('NFD')
-        .toLowerCase()
+    normalizeText(text)
         .replace('♀', ' female')
         .replace('♂', ' male')
-        .replace(/[\u0300-\u036f'’]/g, '')
+        .replace(/['’]/g, '')
         .split(/[^\p{L}\d]+/u)
         .filter(Boolean)
 

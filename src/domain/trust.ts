@@ -1,7 +1,12 @@
-import type { LiveReport } from '../types/models'
+import type { LiveReport, ReportType } from '../types/models'
 
 export const LOW_TRUST_THRESHOLD = 10
 const GONE_MARGIN = 2
+const CONFIRMABLE_TYPES: ReportType[] = ['spawn', 'raid', 'quest', 'invasion']
+
+/** True if this device may answer "Still here" or "Gone". */
+export const isConfirmable = ({ type, isOwn }: LiveReport): boolean =>
+    CONFIRMABLE_TYPES.includes(type) && !isOwn
 
 export const isLowTrust = ({ reporterTrust }: LiveReport): boolean =>
     reporterTrust < LOW_TRUST_THRESHOLD

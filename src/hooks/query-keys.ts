@@ -3,6 +3,7 @@ export const QUERY_KEYS = {
     profile: ['profile'],
     ownReports: ['own-reports'],
     places: ['places'],
+    placeDetails: ['place-details'],
     weather: ['weather'],
     moderationQueue: ['moderation-queue'],
 } as const

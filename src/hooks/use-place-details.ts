@@ -1,5 +1,6 @@
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import type { PlaceDetails } from '../types/models'
+import { QUERY_KEYS } from './query-keys'
 import { getPlaceDetails } from '../services/network/places'
 import { useRuntime } from '../context/runtime-context'
 
@@ -7,7 +8,7 @@ import { useRuntime } from '../context/runtime-context'
 export const usePlaceDetails = (id: string): UseQueryResult<PlaceDetails> => {
     const { api } = useRuntime()
     return useQuery({
-        queryKey: ['place-details', id],
+        queryKey: [...QUERY_KEYS.placeDetails, id],
         queryFn: () => getPlaceDetails(api, id),
         gcTime: 0,
     })

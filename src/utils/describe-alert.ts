@@ -6,6 +6,7 @@ import { RAID_TIER_LABELS } from './labels'
 import { calculateIvPercent } from '../domain/combat-power'
 import { completeSpawnStats } from '../domain/spawn-stats'
 import { isEgg } from '../domain/feed'
+import { isEstimate } from './describe-timer'
 
 const formatHighlight = (report: LiveReport): string | undefined => {
     if (report.type === 'raid' && report.bossSpeciesId !== undefined)
@@ -19,8 +20,7 @@ const formatHighlight = (report: LiveReport): string | undefined => {
 const formatTiming = (report: LiveReport, now: number): string => {
     if (report.type === 'raid' && isEgg(report, now))
         return `Starts at ${formatClockTime(report.startAt)}`
-    const isEstimate = report.type === 'spawn' && report.isDespawnEstimated
-    return `Until ${isEstimate ? 'about ' : ''}${formatClockTime(report.endAt)}`
+    return `Until ${isEstimate(report) ? 'about ' : ''}${formatClockTime(report.endAt)}`
 }
 
 export const buildNotification = (

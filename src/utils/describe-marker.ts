@@ -5,7 +5,7 @@ import {
 } from '../theme/appearance'
 import type { LiveReport, Raid } from '../types/models'
 import { type MapItem, getTeam } from '../domain/map-items'
-import { PLACE_KIND_LABELS, RAID_TIER_BADGES } from './labels'
+import { RAID_TIER_BADGES, getPlaceKindLabel } from './labels'
 import { isLowTrust, isProbablyGone } from '../domain/trust'
 import { MARKER_COLORS } from '../theme/colors'
 import { MINUTE_MS } from '../domain/time'
@@ -76,10 +76,7 @@ const describeIdlePlace = (
         : getPlaceAppearance(place!)
     const parts = [
         place?.name,
-        place &&
-            (place.eventOnly
-                ? 'Event-only stop'
-                : PLACE_KIND_LABELS[place.kind]),
+        place && getPlaceKindLabel(place),
         report && getReportTitle(report, now),
     ]
     return {

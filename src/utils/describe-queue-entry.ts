@@ -1,7 +1,4 @@
-import type { QueueEntry } from '../types/models'
-
-export type ReportQueueEntry = Extract<QueueEntry, { kind: 'report' }>
-export type PlaceQueueEntry = Extract<QueueEntry, { kind: 'place' }>
+import type { ReportQueueEntry } from '../types/models'
 
 /** Lists each distinct reason once, the most frequent first: "Wrong species ×2". */
 export const formatFlagReasons = (

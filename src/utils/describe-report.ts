@@ -14,6 +14,7 @@ import {
 } from '../domain/species'
 import type { Species } from '../types/species'
 import { completeSpawnStats } from '../domain/spawn-stats'
+import { formatIvs } from './describe-stats'
 import { isEgg } from '../domain/feed'
 import { isMaxTier } from '../domain/raids'
 
@@ -76,7 +77,7 @@ const formatSpawnStats = (spawn: Spawn): string => {
         joinParts(
             cp !== undefined && `CP ${cp}`,
             level !== undefined && `L${level}`,
-            ivs && `${ivs.ivAtk}/${ivs.ivDef}/${ivs.ivSta}`,
+            ivs && formatIvs(ivs),
         ) || 'Stats unknown'
     )
 }

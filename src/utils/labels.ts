@@ -1,6 +1,7 @@
 import type {
     InvasionKind,
     LureKind,
+    Place,
     PlaceKind,
     RaidTier,
     ReportType,
@@ -31,6 +32,9 @@ export const PLACE_KIND_LABELS: Record<PlaceKind, string> = {
     portal: 'Portal',
     powerSpot: 'Power spot',
 }
+
+export const getPlaceKindLabel = ({ kind, eventOnly }: Place): string =>
+    eventOnly ? 'Event-only stop' : PLACE_KIND_LABELS[kind]
 
 export const RAID_TIER_LABELS: Record<RaidTier, string> = {
     1: 'Tier 1',

@@ -5,43 +5,33 @@ import {
     TEAM_LABELS,
 } from './labels'
 import type { LiveReport, Raid, Spawn, Team } from '../types/models'
+import { PERFECT_IVS, calculateCp } from '../domain/combat-power'
 import { capitalizeText, formatClockTime, formatDayAndTime } from './format'
+import { findRaidBoss, isMaxTier } from '../domain/raids'
 import { findSpecies, getSpeciesName } from '../domain/species'
 import { formatReward, formatTypes } from './describe-report'
 import { BOOSTED_TYPES } from '../domain/weather-boost'
-import { calculateCp } from '../domain/combat-power'
-import { isMaxTier } from '../domain/raids'
+import { GYM_SLOT_COUNT } from '../domain/gyms'
 
 type Facts = Record<string, string | undefined>
 
-const PERFECT_IVS = { ivAtk: 15, ivDef: 15, ivSta: 15 }
 const RAID_CATCH_LEVEL = 20
 const BOOSTED_RAID_CATCH_LEVEL = 25
 
 /** The CP that shows a perfect catch. A Mega or Primal boss is caught in its base form. */
-const formatPerfectCatchCp = ({
-    tier,
-    bossSpeciesId,
-    bossForm,
-}: Raid): string | undefined => {
-    const boss =
-        bossSpeciesId === undefined
-            ? undefined
-            : findSpecies(bossSpeciesId, bossForm)
+const formatPerfectCatchCp = (raid: Raid): string | undefined => {
+    const boss = findRaidBoss(raid)
     const caught = boss?.isRaidOnly ? findSpecies(boss.id) : boss
     if (!caught) return undefined
     const cp = calculateCp(caught, PERFECT_IVS, RAID_CATCH_LEVEL)
-    return isMaxTier(tier)
+    return isMaxTier(raid.tier)
         ? `CP ${cp}`
         : `CP ${cp} · ${calculateCp(caught, PERFECT_IVS, BOOSTED_RAID_CATCH_LEVEL)} boosted`
 }
 
 const listRaidFacts = (raid: Raid, team: Team | undefined): Facts => {
     const { tier, bossSpeciesId, bossForm } = raid
-    const boss =
-        bossSpeciesId === undefined
-            ? undefined
-            : findSpecies(bossSpeciesId, bossForm)
+    const boss = findRaidBoss(raid)
     const teamLabel = team ? TEAM_LABELS[team] : 'Not reported'
     return {
         Boss:
@@ -81,7 +71,7 @@ export const listReportFacts = (
         case 'gym':
             return {
                 Team: TEAM_LABELS[report.team],
-                'Open slots': `${report.openSlots} of 6`,
+                'Open slots': `${report.openSlots} of ${GYM_SLOT_COUNT}`,
                 Defenders:
                     report.defenders.length === 0 ? 'None reported' : undefined,
             }

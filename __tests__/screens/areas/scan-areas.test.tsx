@@ -1,8 +1,3 @@
-import {
-    ORIGIN,
-    moveFromOrigin,
-    spawnFactory,
-} from '../../../test-data/factories'
 import { fireEvent, screen } from '@testing-library/react-native'
 import {
     flushUpdates,
@@ -10,16 +5,10 @@ import {
     press,
     typeText,
 } from '../../support/render-app'
+import { moveFromOrigin, spawnFactory } from '../../../test-data/factories'
+import { PARK_AREA } from '../../support/settings-flow'
 
-const PARK = {
-    id: 'park',
-    name: 'The park',
-    active: true,
-    shape: 'circle',
-    center: ORIGIN,
-    radiusM: 300,
-}
-const HOME = { ...PARK, id: 'home', name: 'Home', active: false }
+const HOME = { ...PARK_AREA, id: 'home', name: 'Home', active: false }
 const SQUARE = [
     [0, 0],
     [0, 500],
@@ -74,7 +63,7 @@ describe('the list of areas', () => {
     })
 
     it('keeps one area active at a time', async () => {
-        await openAreas([PARK, HOME])
+        await openAreas([PARK_AREA, HOME])
 
         await press('button', /^Home/)
 
@@ -82,7 +71,7 @@ describe('the list of areas', () => {
     })
 
     it('deactivates an area from its menu', async () => {
-        await openAreas([PARK])
+        await openAreas([PARK_AREA])
         await press('button', 'Options for The park')
 
         await press('button', 'Deactivate')
@@ -91,7 +80,7 @@ describe('the list of areas', () => {
     })
 
     it('keeps a new name after a relaunch', async () => {
-        const { relaunch } = await openAreas([PARK])
+        const { relaunch } = await openAreas([PARK_AREA])
         await press('button', 'Options for The park')
         await press('button', 'Rename')
         await typeText('Name', ' Lunch loop ')
@@ -107,7 +96,7 @@ describe('the list of areas', () => {
         ['  ', 'Enter a name.'],
         ['a'.repeat(61), 'Use 60 characters or fewer.'],
     ])('rejects the name "%s"', async (name, expectedMessage) => {
-        await openAreas([PARK])
+        await openAreas([PARK_AREA])
         await press('button', 'Options for The park')
         await press('button', 'Rename')
         await typeText('Name', name)
@@ -123,7 +112,7 @@ describe('the list of areas', () => {
     ])(
         'after answering "%s" to a deletion, has "%s" active',
         async (answer, expectedName) => {
-            await openAreas([PARK])
+            await openAreas([PARK_AREA])
             await press('button', 'Options for The park')
             await press('button', 'Delete…')
 
@@ -138,7 +127,7 @@ describe('the list of areas', () => {
 
 describe('drawing a circle', () => {
     it('saves the radius and replaces the active area', async () => {
-        await openAreas([PARK])
+        await openAreas([PARK_AREA])
         await press('button', 'New area')
         await press('button', 'Larger radius')
 
@@ -163,7 +152,7 @@ describe('drawing a circle', () => {
     })
 
     it('edits a saved area in place', async () => {
-        await openAreas([PARK])
+        await openAreas([PARK_AREA])
         await press('button', 'Options for The park')
         await press('button', 'Edit shape')
         await press('button', 'Smaller radius')

@@ -1,12 +1,11 @@
 import type { Camera, LatLng, Region } from 'react-native-maps'
 import type { MapCamera, MapRegion } from '../../types/map'
+import { RADIANS_PER_DEGREE, wrapLongitude } from '../../domain/geometry'
 import type { Coordinate } from '../../types/models'
-import { wrapLongitude } from '../../domain/geometry'
 
 const WORLD_WIDTH_AT_ZOOM_0 = 256
 /** MapKit raises an exception for a region that does not fit the globe. */
 const MAX_LONGITUDE_DELTA = 180
-const RADIANS_PER_DEGREE = Math.PI / 180
 
 /** In points. */
 export interface MapSize {

@@ -5,12 +5,11 @@ import {
     type ReportParser,
     parseCp,
 } from './report-fields'
+import { GYM_SLOT_COUNT } from '../../domain/gyms'
 import type { Species } from '../../types/species'
 import { findSpecies } from '../../domain/species'
 import { formatCount } from '../format'
 import { hasErrors } from './resolver'
-
-export const GYM_SLOT_COUNT = 6
 
 export interface DefenderValues {
     species: Species

@@ -1,5 +1,6 @@
 import type { Coordinate, PlaceInput, PlaceKind } from '../../types/models'
 import { type FormParser, hasErrors } from './resolver'
+import { PIN_ERROR } from './report-fields'
 import { formatApiTime } from '../../domain/time'
 import { toSingleLine } from './single-line'
 
@@ -43,7 +44,7 @@ export const parsePlaceForm: FormParser<PlaceFormValues, PlaceDraft> = ({
 }) => {
     const name = toSingleLine(typedName).trimEnd()
     const errors = {
-        coordinate: coordinate ? undefined : 'Tap the map to place the pin.',
+        coordinate: coordinate ? undefined : PIN_ERROR,
         name: findNameError(name),
     }
     if (!coordinate || hasErrors(errors)) return { errors }

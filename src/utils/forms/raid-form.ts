@@ -14,9 +14,8 @@ import {
     type ReportParser,
 } from './report-fields'
 import type { Raid, RaidTier, ReportDraft } from '../../types/models'
+import { findRaidBoss, getRaidDurationMs } from '../../domain/raids'
 import type { Species } from '../../types/species'
-import { findSpecies } from '../../domain/species'
-import { getRaidDurationMs } from '../../domain/raids'
 import { hasErrors } from './resolver'
 import { isEgg } from '../../domain/feed'
 
@@ -53,10 +52,7 @@ export const RAID_FORM_DEFAULTS: RaidValues = {
 export const getRaidFormValues = (raid: Raid, now: number): RaidValues => ({
     ...RAID_FORM_DEFAULTS,
     tier: raid.tier,
-    boss:
-        raid.bossSpeciesId === undefined
-            ? null
-            : (findSpecies(raid.bossSpeciesId, raid.bossForm) ?? null),
+    boss: findRaidBoss(raid) ?? null,
     ...(isEgg(raid, now)
         ? { raidPhase: 'upcoming', raidStart: createExactChoice(raid.startAt) }
         : { raidPhase: 'active', raidEnd: createExactChoice(raid.endAt) }),

@@ -1,5 +1,9 @@
 import { formatAge, joinParts } from '../../../utils/format'
-import { isLowTrust, isProbablyGone } from '../../../domain/trust'
+import {
+    isConfirmable,
+    isLowTrust,
+    isProbablyGone,
+} from '../../../domain/trust'
 import AppText from '../../atoms/AppText'
 import ChoiceChip from '../../atoms/ChoiceChip'
 import ClockText from '../ClockText'
@@ -14,8 +18,6 @@ import { useAppSelector } from '../../../hooks/use-app-store'
 import { useAppTheme } from '../../../theme/themes'
 import { useConfirmReport } from '../../../hooks/use-confirm-report'
 
-const CONFIRMABLE_TYPES = ['spawn', 'raid', 'quest', 'invasion']
-
 interface ReportFeedbackProps {
     report: LiveReport
 }
@@ -24,7 +26,6 @@ interface ReportFeedbackProps {
 const ReportFeedback: React.FC<ReportFeedbackProps> = ({ report }) => {
     const {
         id: reportId,
-        type,
         isOwn,
         reporterTrust,
         reportedAt,
@@ -35,7 +36,7 @@ const ReportFeedback: React.FC<ReportFeedbackProps> = ({ report }) => {
     const isOnline = useAppSelector(selectIsOnline)
     const ownAnswer = useAppSelector(state => state.session.answers[reportId])
     const { mutate } = useConfirmReport()
-    const canAnswer = CONFIRMABLE_TYPES.includes(type) && !isOwn && isOnline
+    const canAnswer = isConfirmable(report) && isOnline
     const answers = [
         {
             isPresent: true,

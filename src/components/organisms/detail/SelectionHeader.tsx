@@ -1,25 +1,23 @@
 import { formatTypes, getReportTitle } from '../../../utils/describe-report'
 import DetailCountdown from './DetailCountdown'
 import DetailHeader from './DetailHeader'
-import { PLACE_KIND_LABELS } from '../../../utils/labels'
 import React from 'react'
 import type { Selection } from '../../../store/selectors/selection-selectors'
 import { findSpecies } from '../../../domain/species'
 import { getEntryAppearance } from '../../../theme/appearance'
+import { getPlaceKindLabel } from '../../../utils/labels'
 import { getTeam } from '../../../domain/map-items'
 import { selectEvaluatedAt } from '../../../store/selectors/feed-selectors'
 import { useAppSelector } from '../../../hooks/use-app-store'
 
-const getText = (
+const describeSelection = (
     { report, place }: Selection,
     now: number,
 ): { title: string; description?: string } => {
     if (place && (!report || report.type === 'gym')) {
         return {
             title: place.name,
-            description: place.eventOnly
-                ? 'Event-only stop'
-                : PLACE_KIND_LABELS[place.kind],
+            description: getPlaceKindLabel(place),
         }
     }
     const title = getReportTitle(report!, now)
@@ -39,7 +37,7 @@ const SelectionHeader: React.FC<Selection> = selection => {
     const now = useAppSelector(selectEvaluatedAt)
     return (
         <DetailHeader
-            {...getText(selection, now)}
+            {...describeSelection(selection, now)}
             appearance={getEntryAppearance(
                 { report, place, team: getTeam(otherReports) },
                 now,

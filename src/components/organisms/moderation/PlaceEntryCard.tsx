@@ -1,7 +1,7 @@
 import EntryActions from './EntryActions'
 import EntryCard from './EntryCard'
 import IconLine from '../../molecules/IconLine'
-import type { PlaceQueueEntry } from '../../../utils/describe-queue-entry'
+import type { PlaceQueueEntry } from '../../../types/models'
 import PlaceRow from '../places/PlaceRow'
 import React from 'react'
 import { selectOrigin } from '../../../store/selectors/scan-selectors'

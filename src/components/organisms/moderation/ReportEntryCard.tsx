@@ -1,8 +1,4 @@
 import {
-    type ReportQueueEntry,
-    formatFlagReasons,
-} from '../../../utils/describe-queue-entry'
-import {
     formatDayAndTime,
     formatDistance,
     joinParts,
@@ -13,10 +9,13 @@ import IconLine from '../../molecules/IconLine'
 import type { QueueView } from '../../../services/network/moderation'
 import { REPORT_TYPE_LABELS } from '../../../utils/labels'
 import React from 'react'
+import type { ReportQueueEntry } from '../../../types/models'
 import ReportRow from './ReportRow'
 import { calculateDistanceM } from '../../../domain/geometry'
+import { formatFlagReasons } from '../../../utils/describe-queue-entry'
 import { getReportTitle } from '../../../utils/describe-report'
 import { selectOrigin } from '../../../store/selectors/scan-selectors'
+import { selectUnits } from '../../../store/slices/settings-slice'
 import { useAppSelector } from '../../../hooks/use-app-store'
 import { useClockValue } from '../../../hooks/use-clock-value'
 
@@ -33,7 +32,7 @@ const ReportEntryCard: React.FC<ReportEntryCardProps> = ({
 }) => {
     const { report, place, isHidden, flags } = entry
     const origin = useAppSelector(selectOrigin)
-    const units = useAppSelector(state => state.settings.units)
+    const units = useAppSelector(selectUnits)
     const title = useClockValue(now => getReportTitle(report, now))
     const endText = useClockValue(
         now =>

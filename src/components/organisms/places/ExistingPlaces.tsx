@@ -6,6 +6,7 @@ import PlaceRow from './PlaceRow'
 import React from 'react'
 import TitledGroup from '../../molecules/TitledGroup'
 import { formatDistance } from '../../../utils/format'
+import { selectUnits } from '../../../store/slices/settings-slice'
 import { useAppSelector } from '../../../hooks/use-app-store'
 import { useNearbyPlaces } from '../../../hooks/use-nearby-places'
 
@@ -21,7 +22,7 @@ const ExistingPlaces: React.FC<ExistingPlacesProps> = ({
     coordinate,
     onPick,
 }) => {
-    const units = useAppSelector(state => state.settings.units)
+    const units = useAppSelector(selectUnits)
     const {
         data: places,
         isError,

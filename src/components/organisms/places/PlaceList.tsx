@@ -10,6 +10,7 @@ import Stack from '../../atoms/Stack'
 import StateMessage from '../../molecules/StateMessage'
 import { StyleSheet } from 'react-native'
 import { searchPlaces } from '../../../domain/place-search'
+import { selectUnits } from '../../../store/slices/settings-slice'
 import { useAppSelector } from '../../../hooks/use-app-store'
 
 interface PlaceListProps {
@@ -26,7 +27,7 @@ const PlaceList: React.FC<PlaceListProps> = ({
     radiusM,
     onEdit,
 }) => {
-    const units = useAppSelector(state => state.settings.units)
+    const units = useAppSelector(selectUnits)
     const [query, setQuery] = useState('')
     const matches = useMemo(() => searchPlaces(places, query), [places, query])
     return (

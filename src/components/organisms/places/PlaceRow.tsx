@@ -12,6 +12,7 @@ import React from 'react'
 import Tag from '../../atoms/Tag'
 import { calculateDistanceM } from '../../../domain/geometry'
 import { getPlaceAppearance } from '../../../theme/appearance'
+import { selectUnits } from '../../../store/slices/settings-slice'
 import { useAppSelector } from '../../../hooks/use-app-store'
 import { useClockValue } from '../../../hooks/use-clock-value'
 
@@ -26,7 +27,7 @@ const formatEventEnd = (eventEnds: string, now: number): string =>
     `${Date.parse(eventEnds) > now ? 'event until' : 'event ended'} ${formatDayAndTime(eventEnds, now)}`
 
 const PlaceRow: React.FC<PlaceRowProps> = ({ place, origin, onPress }) => {
-    const units = useAppSelector(state => state.settings.units)
+    const units = useAppSelector(selectUnits)
     const eventText = useClockValue(
         now => place.eventEnds && formatEventEnd(place.eventEnds, now),
     )

@@ -1,7 +1,7 @@
 import PillButton from '../../atoms/PillButton'
 import React from 'react'
 import StateMessage from '../../molecules/StateMessage'
-import { selectFilteredFeed } from '../../../store/selectors/filter-selectors'
+import { selectHiddenCount } from '../../../store/selectors/filter-selectors'
 import { selectIsOnline } from '../../../store/slices/session-slice'
 import { selectScanShape } from '../../../store/selectors/scan-selectors'
 import { useAppSelector } from '../../../hooks/use-app-store'
@@ -18,9 +18,7 @@ const RadarEmptyState: React.FC = () => {
     const hasScanned = useAppSelector(
         state => state.feed.lastScan !== undefined,
     )
-    const hasHiddenObjects = useAppSelector(
-        state => selectFilteredFeed(state).hiddenCount > 0,
-    )
+    const hasHiddenObjects = useAppSelector(selectHiddenCount) > 0
 
     if (isScanning)
         return <StateMessage icon="loading" title="Looking around…" />

@@ -1,10 +1,8 @@
-import {
-    type DefenderValues,
-    GYM_SLOT_COUNT,
-} from '../../../utils/forms/gym-form'
 import React, { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '../../atoms/Card'
+import { type DefenderValues } from '../../../utils/forms/gym-form'
+import { GYM_SLOT_COUNT } from '../../../domain/gyms'
 import Icon from '../../atoms/Icon'
 import ListRow from '../../molecules/ListRow'
 import ObjectAvatar from '../../atoms/ObjectAvatar'

@@ -18,6 +18,7 @@ import StateMessage from '../../molecules/StateMessage'
 import SuggestPlaceModal from '../places/SuggestPlaceModal'
 import { formatDistance } from '../../../utils/format'
 import { searchPlaces } from '../../../domain/place-search'
+import { selectUnits } from '../../../store/slices/settings-slice'
 import { useAppSelector } from '../../../hooks/use-app-store'
 import { useToast } from '../../../context/toast-context'
 
@@ -38,7 +39,7 @@ const PlacePickerModal: React.FC<PlacePickerModalProps> = ({
     onClose,
 }) => {
     const showToast = useToast()
-    const units = useAppSelector(state => state.settings.units)
+    const units = useAppSelector(selectUnits)
     const [query, setQuery] = useState('')
     const [openModal, setOpenModal] = useState<'map' | 'suggestion'>()
     const kindName = PLACE_KIND_LABELS[kind].toLowerCase()

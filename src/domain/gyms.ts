@@ -1,0 +1,1 @@
+export const GYM_SLOT_COUNT = 6
