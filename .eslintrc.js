@@ -11,44 +11,38 @@ const LAYERS = [
     ['utils', 'theme'],
     ['domain'],
 ]
+const PROPS_ONLY_DIRECTORIES = ['atoms', 'molecules']
 const STATEFUL_DIRECTORIES = ['hooks', 'context', 'store', 'services']
+/** The release contains neither. */
+const UNSHIPPED_DIRECTORIES = ['dev', 'server']
 
+/** Forbids the packages, and relative imports from the directories. */
 const restrictImports = (directories, packages = []) => ({
     'no-restricted-imports': [
         'error',
         {
             paths: packages,
-            patterns: [
-                {
-                    group: ['dev', 'server', ...directories]
-                        .map(name => `./**/${name}/*`)
-                        .concat(
-                            ['dev', 'server', ...directories].map(
-                                name => `../**/${name}/*`,
-                            ),
-                        ),
-                },
-            ],
+            patterns: [...UNSHIPPED_DIRECTORIES, ...directories].flatMap(
+                name => [`./**/${name}/*`, `../**/${name}/*`],
+            ),
         },
     ],
 })
 
-const layerOverrides = LAYERS.flatMap((layer, index) =>
-    layer.map(directory => {
-        const isPropsOnly = directory === 'atoms' || directory === 'molecules'
-        return {
-            files: [`src/**/${directory}/**`],
-            rules: restrictImports(
-                [
-                    'native',
-                    ...LAYERS.slice(0, index).flat(),
-                    ...(isPropsOnly ? STATEFUL_DIRECTORIES : []),
-                ],
-                directory === 'domain' ? ['react', 'react-native'] : [],
-            ),
-        }
-    }),
-)
+/** Only index.js imports src/native/. */
+const createLayerOverride = (directory, layerIndex) => ({
+    files: [`src/**/${directory}/**`],
+    rules: restrictImports(
+        [
+            'native',
+            ...LAYERS.slice(0, layerIndex).flat(),
+            ...(PROPS_ONLY_DIRECTORIES.includes(directory)
+                ? STATEFUL_DIRECTORIES
+                : []),
+        ],
+        directory === 'domain' ? ['react', 'react-native'] : [],
+    ),
+})
 
 module.exports = {
     root: true,
@@ -91,6 +85,8 @@ module.exports = {
             rules: restrictImports(['native']),
         },
         { files: ['src/native/**'], rules: restrictImports([]) },
-        ...layerOverrides,
+        ...LAYERS.flatMap((layer, layerIndex) =>
+            layer.map(directory => createLayerOverride(directory, layerIndex)),
+        ),
     ],
 }
