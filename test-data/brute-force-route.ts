@@ -3,7 +3,7 @@ import type { Waypoint } from '../src/types/routes'
 import { calculateDistanceM } from '../src/domain/geometry'
 import { calculateWalkingTimeMs } from '../src/domain/walking'
 
-export interface RouteScore {
+interface RouteScore {
     inTimeCount: number
     /** The departure from the last waypoint that is reached in time. */
     finishAt: number

@@ -59,7 +59,7 @@ const emitEvent = (method, type = EventType.PRESS) =>
         detail: { notification: NOTIFICATION },
     })
 
-const subscribe = async () => {
+const subscribeToAlerts = async () => {
     const listener = jest.fn()
     push.onAlert(listener)
     await flushPromises()
@@ -119,7 +119,7 @@ describe('onAlert', () => {
     it.each(['onForegroundEvent', 'onBackgroundEvent'])(
         'receives a press from %s',
         async method => {
-            const listener = await subscribe()
+            const listener = await subscribeToAlerts()
 
             await emitEvent(method)
 
@@ -128,7 +128,7 @@ describe('onAlert', () => {
     )
 
     it('ignores a dismissal', async () => {
-        const listener = await subscribe()
+        const listener = await subscribeToAlerts()
 
         await emitEvent('onForegroundEvent', EventType.DISMISSED)
 
@@ -138,14 +138,14 @@ describe('onAlert', () => {
     it('receives a press that arrived before the app mounted', async () => {
         await emitEvent('onBackgroundEvent')
 
-        expect((await subscribe()).mock.calls).toEqual([[ALERT]])
+        expect((await subscribeToAlerts()).mock.calls).toEqual([[ALERT]])
     })
 
     it('receives the press of a cold start once, although the event repeats it', async () => {
         notifications.getInitialNotification.mockResolvedValue({
             notification: NOTIFICATION,
         })
-        const listener = await subscribe()
+        const listener = await subscribeToAlerts()
         expect(listener.mock.calls).toEqual([[ALERT]])
 
         await emitEvent('onBackgroundEvent')
@@ -157,9 +157,9 @@ describe('onAlert', () => {
         notifications.getInitialNotification.mockResolvedValue({
             notification: NOTIFICATION,
         })
-        await subscribe()
+        await subscribeToAlerts()
 
-        expect(await subscribe()).not.toHaveBeenCalled()
+        expect(await subscribeToAlerts()).not.toHaveBeenCalled()
     })
 })
 

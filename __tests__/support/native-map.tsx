@@ -4,7 +4,7 @@ import React from 'react'
 
 NativeModules.RNMapsAirModule = {}
 
-export const MAP_SIZE = { width: 256, height: 512 }
+const MAP_SIZE = { width: 256, height: 512 }
 export const INITIAL_CAMERA = { center: { lat: 0, lon: 10 }, zoom: 10 }
 
 /** Loads the adapter after its native module exists. */

@@ -23,7 +23,7 @@ const ROUTES = [
 ]
 const ID_PATTERN = /[0-9a-f-]{36}/
 
-export interface MemoryApi {
+interface MemoryApi {
     store: MemoryStore
     adapter: AxiosAdapter
 }

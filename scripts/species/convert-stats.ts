@@ -2,10 +2,7 @@ import { PERFECT_IVS, calculateCp } from '../../src/domain/combat-power'
 import type { BaseStats } from '../../src/types/species'
 
 /** Main-series base stats. */
-export type SourceStats = Record<
-    'hp' | 'atk' | 'def' | 'spa' | 'spd' | 'spe',
-    number
->
+type SourceStats = Record<'hp' | 'atk' | 'def' | 'spa' | 'spd' | 'spe', number>
 
 const REDUCTION_CP_THRESHOLD = 4000
 const REDUCTION_FACTOR = 0.91

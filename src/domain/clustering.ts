@@ -26,7 +26,7 @@ export interface Cluster extends Coordinate {
     expand: () => { zoom: number } | { items: MapItem[] }
 }
 
-export interface VisibleMarkers {
+interface VisibleMarkers {
     /** Raids first, so that their labels, which hold a timer, get room before others. */
     items: MapItem[]
     clusters: Cluster[]
@@ -40,7 +40,7 @@ interface ClusterIndex {
 }
 
 /** Idle places cluster apart from active items, so that a stop never hides the spawn beside it. */
-export interface ClusterIndexes {
+interface ClusterIndexes {
     active: ClusterIndex
     idle: ClusterIndex
 }

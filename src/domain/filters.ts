@@ -28,7 +28,7 @@ export const DEFAULT_FILTERS: FilterSet = {
     hiddenKinds: [],
 }
 
-export interface FilteredFeed extends Feed {
+interface FilteredFeed extends Feed {
     /** The passing spawns, raids, quests, invasions and lures. */
     resultCount: number
     /** The hidden spawns, raids, quests, invasions, lures and places. */

@@ -5,7 +5,7 @@ const EARTH_RADIUS_M = 6_371_008.8
 export const RADIANS_PER_DEGREE = Math.PI / 180
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
-export interface Offset {
+interface Offset {
     eastM: number
     northM: number
 }
@@ -59,7 +59,7 @@ export const applyOffset = (
     ),
 })
 
-export const calculateBounds = (points: Coordinate[]): Bounds => {
+const calculateBounds = (points: Coordinate[]): Bounds => {
     const lats = points.map(point => point.lat)
     const lons = points.map(point => wrapLongitude(point.lon, points[0].lon))
     return {

@@ -14,7 +14,7 @@ interface Box {
     height: number
 }
 
-export interface LabeledMarker extends Coordinate {
+interface LabeledMarker extends Coordinate {
     id: string
     /** 0 for a marker without a label, which only blocks the labels of others. */
     labelWidth: number

@@ -7,8 +7,7 @@ export const MAX_POLYGON_SPAN_M = 10_000
 /** The server's threshold; about 1 m² at the equator. */
 const MIN_AREA_SQUARE_DEGREES = 1e-10
 
-export type PolygonError =
-    'tooFewPoints' | 'tooWide' | 'selfIntersecting' | 'zeroArea'
+type PolygonError = 'tooFewPoints' | 'tooWide' | 'selfIntersecting' | 'zeroArea'
 
 type Vector = { x: number; y: number }
 type Edge = [Vector, Vector]

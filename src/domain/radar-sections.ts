@@ -2,7 +2,7 @@ import type { Coordinate, LiveReport, Place, Team } from '../types/models'
 import { type MapItem, getTeam } from './map-items'
 import { calculateDistanceM } from './geometry'
 
-export const RADAR_SECTION_NAMES = [
+const RADAR_SECTION_NAMES = [
     'spawn',
     'raid',
     'quest',

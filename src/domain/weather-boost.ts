@@ -19,7 +19,7 @@ export const BOOSTED_TYPES: Record<WeatherCondition, CreatureType[]> = {
     fog: ['dark', 'ghost'],
 }
 
-export interface WeatherBoost {
+interface WeatherBoost {
     isBoosted: boolean
     /** The weather of the spawn's cell. If absent, isBoosted is the reporter's value. */
     condition?: WeatherCondition

@@ -8,7 +8,7 @@ import { useCreateReport } from './use-create-report'
 import { useProfile } from './use-profile'
 import { useState } from 'react'
 
-export interface ReportDrafts {
+interface ReportDrafts {
     reportForm: ReportForm
     hasDraft: (type: ReportType) => boolean
     /** Opens the draft of type, or else an empty form that takes over a prefilled location. */

@@ -73,7 +73,7 @@ export const useReportForm = ({
     }
 
     // A valid submit stores the location, so that Retry sends the same report from anywhere.
-    const submit = (): void => {
+    const submitForm = (): void => {
         const result = parse(form.getValues(), getServerTime())
         if ('errors' in result) {
             const [name] = Object.entries(result.errors).find(
@@ -88,7 +88,7 @@ export const useReportForm = ({
                     : { coordinate: location.coordinate },
             )
         }
-        submission.submit()
+        submission.submitForm()
     }
 
     return {
@@ -98,6 +98,6 @@ export const useReportForm = ({
         errorScroll,
         reportedAt,
         updateValues,
-        submit,
+        submitForm,
     }
 }

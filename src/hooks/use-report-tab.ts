@@ -22,7 +22,7 @@ import { useSuggestPlaceForm } from './use-suggest-place-form'
 
 export type FormType = NonNullable<ReportParams['type']>
 
-export interface ReportTab {
+interface ReportTab {
     type: FormType
     selectType: (type: FormType) => void
     reportForm: ReportForm
@@ -52,7 +52,7 @@ export const useReportTab = ({
         coordinate?: Coordinate
     }>()
     const [pendingPrefill, setPendingPrefill] = useState<{
-        apply: () => void
+        applyPrefill: () => void
     }>()
     const { reportForm, hasDraft, openType, openValues } =
         useReportDrafts(onReportSaved)
@@ -99,7 +99,7 @@ export const useReportTab = ({
                           { type, coordinate, raid, place: place ?? raidPlace },
                           getServerTime(),
                       )
-            const apply = (): void => {
+            const applyPrefill = (): void => {
                 setPendingPrefill(undefined)
                 setPlacePrefill(values ? undefined : { coordinate })
                 if (values) openValues(values)
@@ -108,8 +108,8 @@ export const useReportTab = ({
             }
             if (values ? hasDraft(values.type) : hasPlaceDraft) {
                 selectType(values?.type ?? 'place')
-                setPendingPrefill({ apply })
-            } else apply()
+                setPendingPrefill({ applyPrefill })
+            } else applyPrefill()
         },
     )
     useEffect(() => {
@@ -140,7 +140,7 @@ export const useReportTab = ({
             navigation.setParams({ place })
         },
         draftConflict: pendingPrefill && {
-            replaceDraft: pendingPrefill.apply,
+            replaceDraft: pendingPrefill.applyPrefill,
             keepDraft: () => setPendingPrefill(undefined),
         },
     }

@@ -12,7 +12,7 @@ import { useRuntime } from '../context/runtime-context'
 
 export interface SubmissionForm<Values extends FieldValues, Draft> {
     form: UseFormReturn<Values, unknown, Draft>
-    submit: () => void
+    submitForm: () => void
     isSubmitting: boolean
     submitError: Error | null
 }
@@ -52,7 +52,7 @@ export const useSubmissionForm = <Values extends FieldValues, Draft, Saved>({
         return lastAttempt.current.id
     }
 
-    const submit = form.handleSubmit(
+    const submitForm = form.handleSubmit(
         draft =>
             mutation.mutate(
                 { ...draft, id: getSubmissionId() },
@@ -70,7 +70,7 @@ export const useSubmissionForm = <Values extends FieldValues, Draft, Saved>({
 
     return {
         form,
-        submit: () => submit(),
+        submitForm: () => submitForm(),
         isSubmitting: mutation.isPending,
         submitError: mutation.error,
     }

@@ -11,7 +11,7 @@ import {
 } from 'react-native-paper'
 import { StyleSheet, type ViewStyle } from 'react-native'
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
     palette: ThemeColors
     navigation: NavigationTheme
 }

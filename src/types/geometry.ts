@@ -6,7 +6,7 @@ export interface CircleShape {
     radiusM: number
 }
 
-export interface PolygonShape {
+interface PolygonShape {
     shape: 'polygon'
     points: Coordinate[]
 }

@@ -53,7 +53,7 @@ export interface MarkerProps {
     children: ReactElement
 }
 
-export interface StrokeProps {
+interface StrokeProps {
     strokeColor: string
     strokeWidth: number
 }

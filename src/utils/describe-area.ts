@@ -30,7 +30,7 @@ const MIN_LARGE_AREA = 0.01
 const formatTwoDigits = (value: number): string =>
     formatNumber(Number(value.toPrecision(2)))
 
-export const formatArea = (areaM2: number, units: Units): string => {
+const formatArea = (areaM2: number, units: Units): string => {
     const isMetric = units === 'metric'
     const largeValue = areaM2 / (isMetric ? 1000 : METERS_PER_MILE) ** 2
     if (largeValue >= MIN_LARGE_AREA)

@@ -27,7 +27,7 @@ export const OBJECT_KIND_LABELS: Record<ObjectKind, string> = {
 
 const MAX_LISTED_NAMES = 2
 
-export interface ActiveFilter {
+interface ActiveFilter {
     /** Resetting this field to its default removes the filter. */
     field: keyof FilterSet
     label: string

@@ -15,7 +15,7 @@ import { isEgg } from '../domain/feed'
 import { joinParts } from './format'
 
 /** Primitive values only, so that an unchanged marker does not re-render. */
-export interface MarkerLook extends Appearance {
+export interface MarkerAppearance extends Appearance {
     isSmall?: boolean
     isDimmed?: boolean
     isBoosted?: boolean
@@ -24,7 +24,7 @@ export interface MarkerLook extends Appearance {
     label?: string
 }
 
-export interface MarkerDescription extends MarkerLook {
+export interface MarkerDescription extends MarkerAppearance {
     accessibilityLabel: string
 }
 
@@ -44,7 +44,7 @@ const getRaidLabel = (raid: Raid, now: number): string =>
 const getBadge = (
     report: LiveReport,
     highlights: SpawnHighlights | undefined,
-): Pick<MarkerLook, 'badge' | 'badgeColor'> => {
+): Pick<MarkerAppearance, 'badge' | 'badgeColor'> => {
     if (report.type === 'raid')
         return {
             badge: RAID_TIER_BADGES[report.tier],

@@ -26,7 +26,7 @@ export const ROUTE_ORDER_LABELS: Record<RouteOrder, string> = {
     beatTimers: 'Beat the timers',
 }
 
-export interface LegDescription {
+interface LegDescription {
     title: string
     subtitle: string
     arrival: string

@@ -2,8 +2,8 @@ import { LABEL_GAP, LABEL_HEIGHT, MARKER_SIZE } from '../../domain/label-layout'
 import { StyleSheet, Text, View } from 'react-native'
 import Icon from '../atoms/Icon'
 import { MARKER_COLORS } from '../../theme/colors'
+import type { MarkerAppearance } from '../../utils/describe-marker'
 import MarkerBadge from '../atoms/MarkerBadge'
-import type { MarkerLook } from '../../utils/describe-marker'
 import ObjectAvatar from '../atoms/ObjectAvatar'
 import React from 'react'
 import { TOUCH_TARGET } from '../../theme/metrics'
@@ -22,7 +22,7 @@ export const measureMarkerFace = ({
     isSmall,
     badge,
     label,
-}: MarkerLook): {
+}: MarkerAppearance): {
     width: number
     height: number
     anchor: { x: number; y: number }
@@ -47,7 +47,7 @@ export const measureMarkerFace = ({
     }
 }
 
-const MarkerFace: React.FC<MarkerLook> = look => {
+const MarkerFace: React.FC<MarkerAppearance> = appearance => {
     const {
         icon,
         color,
@@ -58,8 +58,8 @@ const MarkerFace: React.FC<MarkerLook> = look => {
         badge,
         badgeColor = MARKER_COLORS.border,
         label,
-    } = look
-    const { width, height } = measureMarkerFace(look)
+    } = appearance
+    const { width, height } = measureMarkerFace(appearance)
     return (
         <View
             aria-hidden

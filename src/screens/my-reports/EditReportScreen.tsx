@@ -64,7 +64,7 @@ const EditReportScreen: React.FC<RootScreenProps<'EditReport'>> = ({
                             ? undefined
                             : 'The time to edit this report is up. You can still delete it and send a new one.'
                     }
-                    onSubmit={reportForm.submit}
+                    onSubmit={reportForm.submitForm}
                 />
             }>
             <View

@@ -58,7 +58,7 @@ const ReportScreen: React.FC<TabScreenProps<'Report'>> = ({
             showOnMap(place)
         },
     })
-    const { submit, isSubmitting, submitError } =
+    const { submitForm, isSubmitting, submitError } =
         type === 'place' ? placeForm : reportForm
     const { scrollRef, contentRef } = reportForm.errorScroll
 
@@ -78,7 +78,7 @@ const ReportScreen: React.FC<TabScreenProps<'Report'>> = ({
                     label={type === 'place' ? 'Add place' : 'Send report'}
                     isSubmitting={isSubmitting}
                     submitError={submitError}
-                    onSubmit={submit}
+                    onSubmit={submitForm}
                 />
             }>
             <View ref={contentRef} style={styles.content}>

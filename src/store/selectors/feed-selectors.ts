@@ -3,8 +3,7 @@ import type { RootState } from '../store'
 import { createSelector } from '@reduxjs/toolkit'
 import { findNextTransition } from '../../domain/feed'
 
-export const selectPlaces = (state: RootState): Feed['places'] =>
-    state.feed.places
+const selectPlaces = (state: RootState): Feed['places'] => state.feed.places
 export const selectReports = (state: RootState): Feed['reports'] =>
     state.feed.reports
 export const selectEvaluatedAt = (state: RootState): number =>

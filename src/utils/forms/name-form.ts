@@ -3,7 +3,7 @@ import { toSingleLine } from './single-line'
 
 const MAX_NAME_LENGTH = 60
 
-export interface NameFormValues {
+interface NameFormValues {
     name: string
 }
 

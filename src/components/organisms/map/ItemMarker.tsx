@@ -15,18 +15,18 @@ const ItemMarker: React.FC<ItemMarkerProps> = ({
     lon,
     accessibilityLabel,
     onSelect,
-    ...look
+    ...appearance
 }) => {
     const { Marker } = useDependencies().map
     return (
         <Marker
             coordinate={{ lat, lon }}
             accessibilityLabel={accessibilityLabel}
-            {...measureMarkerFace(look)}
-            appearanceKey={JSON.stringify(look)}
-            zIndex={look.isSmall ? 1 : 2}
+            {...measureMarkerFace(appearance)}
+            appearanceKey={JSON.stringify(appearance)}
+            zIndex={appearance.isSmall ? 1 : 2}
             onPress={() => onSelect(id)}>
-            <MarkerFace {...look} />
+            <MarkerFace {...appearance} />
         </Marker>
     )
 }

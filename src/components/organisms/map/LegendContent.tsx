@@ -9,20 +9,23 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '../../atoms/AppText'
 import { CREATURE_TYPES } from '../../../types/species'
 import Card from '../../atoms/Card'
+import type { MarkerAppearance } from '../../../utils/describe-marker'
 import MarkerFace from '../../molecules/MarkerFace'
-import type { MarkerLook } from '../../../utils/describe-marker'
 import React from 'react'
 import TitledGroup from '../../molecules/TitledGroup'
 import { capitalizeText } from '../../../utils/format'
 import { getPlaceAppearance } from '../../../theme/appearance'
 
-const CREATURE: MarkerLook = {
+const CREATURE: MarkerAppearance = {
     icon: TYPE_ICONS.water,
     color: TYPE_COLORS.water,
     shape: 'circle',
 }
 
-const buildSquare = (icon: MarkerLook['icon'], color: string): MarkerLook => ({
+const buildSquare = (
+    icon: MarkerAppearance['icon'],
+    color: string,
+): MarkerAppearance => ({
     icon,
     color,
     shape: 'square',
@@ -31,9 +34,12 @@ const buildSquare = (icon: MarkerLook['icon'], color: string): MarkerLook => ({
 const buildPlaceMark = (
     kind: keyof typeof PLACE_ICONS,
     eventOnly = false,
-): MarkerLook => ({ ...getPlaceAppearance({ kind, eventOnly }), isSmall: true })
+): MarkerAppearance => ({
+    ...getPlaceAppearance({ kind, eventOnly }),
+    isSmall: true,
+})
 
-const GROUPS: Record<string, Record<string, MarkerLook>> = {
+const GROUPS: Record<string, Record<string, MarkerAppearance>> = {
     Spawns: {
         Spawn: CREATURE,
         '100% IV': {
@@ -98,12 +104,12 @@ const LegendContent: React.FC = () => (
             A number marks several things close together; tap it to zoom in.
             Hold anywhere on the map to report there.
         </AppText>
-        {Object.entries(GROUPS).map(([title, looks]) => (
+        {Object.entries(GROUPS).map(([title, appearances]) => (
             <TitledGroup key={title} title={title}>
                 <Card isFlush style={styles.grid}>
-                    {Object.entries(looks).map(([label, look]) => (
+                    {Object.entries(appearances).map(([label, appearance]) => (
                         <View key={label} style={styles.cell}>
-                            <MarkerFace {...look} />
+                            <MarkerFace {...appearance} />
                             <AppText variant="secondary" isCentered>
                                 {label}
                             </AppText>

@@ -34,7 +34,7 @@ const PlaceForm: React.FC<PlaceFormProps> = ({ place, coordinate }) => {
         showToast({ message })
         setIsFinished(true)
     }
-    const { form, submit, isSubmitting, submitError } = usePlaceForm({
+    const { form, submitForm, isSubmitting, submitError } = usePlaceForm({
         place,
         coordinate,
         onSaved: () => finishForm(place ? 'Place saved.' : 'Place added.'),
@@ -48,7 +48,7 @@ const PlaceForm: React.FC<PlaceFormProps> = ({ place, coordinate }) => {
 
     const requestSubmit = async (): Promise<void> => {
         if (isKindChanged && (await form.trigger())) setIsConfirmingKind(true)
-        else submit()
+        else submitForm()
     }
     const editExistingPlace = (existingPlace: Place): void =>
         navigation.dispatch(
@@ -103,7 +103,7 @@ const PlaceForm: React.FC<PlaceFormProps> = ({ place, coordinate }) => {
                     confirmLabel="Change kind"
                     onConfirm={() => {
                         setIsConfirmingKind(false)
-                        submit()
+                        submitForm()
                     }}
                     onCancel={() => setIsConfirmingKind(false)}
                 />

@@ -26,11 +26,13 @@ const SuggestPlaceModal: React.FC<SuggestPlaceModalProps> = ({
         onPick(place)
         onClose()
     }
-    const { form, submit, isSubmitting, submitError } = useSuggestPlaceForm({
-        coordinate,
-        kind,
-        onSaved: pickPlace,
-    })
+    const { form, submitForm, isSubmitting, submitError } = useSuggestPlaceForm(
+        {
+            coordinate,
+            kind,
+            onSaved: pickPlace,
+        },
+    )
 
     return (
         <FullScreenModal
@@ -45,7 +47,7 @@ const SuggestPlaceModal: React.FC<SuggestPlaceModalProps> = ({
                     label="Add place"
                     isSubmitting={isSubmitting}
                     submitError={submitError}
-                    onSubmit={submit}
+                    onSubmit={submitForm}
                 />
             }>
             <SuggestPlaceFields
