@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import AppText from '../atoms/AppText'
 import Card from '../atoms/Card'
 import type { ColorName } from '../../theme/colors'
@@ -9,9 +9,7 @@ import React from 'react'
 import type { Species } from '../../types/species'
 import Stack from '../atoms/Stack'
 import TitledGroup from './TitledGroup'
-
-/** In a narrower window, relative to the text size, each name gets a line of its own. */
-const MIN_INLINE_NAME_WIDTH = 360
+import { useIsNarrow } from '../../theme/use-is-narrow'
 
 export interface LeagueCell {
     value: string
@@ -35,8 +33,7 @@ const LeagueTable: React.FC<LeagueTableProps> = ({
     rows,
     getCell,
 }) => {
-    const { width, fontScale } = useWindowDimensions()
-    const isNameInline = width / fontScale >= MIN_INLINE_NAME_WIDTH
+    const isNameInline = !useIsNarrow()
     const cellStyle = [styles.cell, isNameInline && styles.inlineCell]
 
     const renderCell = (

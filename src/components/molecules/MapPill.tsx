@@ -10,6 +10,7 @@ import Icon from '../atoms/Icon'
 import type { IconName } from '../../theme/icons'
 import React from 'react'
 import Touchable from '../atoms/Touchable'
+import { useIsNarrow } from '../../theme/use-is-narrow'
 
 interface MapPillProps {
     icon: IconName
@@ -31,6 +32,7 @@ const MapPill: React.FC<MapPillProps> = ({
 }) => {
     const styles = useStyles()
     const { palette } = useAppTheme()
+    const isNarrow = useIsNarrow()
     return (
         <Touchable
             aria-label={accessibilityLabel}
@@ -45,7 +47,7 @@ const MapPill: React.FC<MapPillProps> = ({
                     {label}
                 </AppText>
             )}
-            {hasChevron && <Icon name="chevron-down" size={18} />}
+            {hasChevron && !isNarrow && <Icon name="chevron-down" size={18} />}
         </Touchable>
     )
 }

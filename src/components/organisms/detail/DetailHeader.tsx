@@ -9,9 +9,8 @@ import { calculateDistanceM } from '../../../domain/geometry'
 import { selectOrigin } from '../../../store/selectors/scan-selectors'
 import { selectUnits } from '../../../store/slices/settings-slice'
 import { useAppSelector } from '../../../hooks/use-app-store'
-import { useWindowDimensions } from 'react-native'
+import { useIsNarrow } from '../../../theme/use-is-narrow'
 
-const NARROW_WIDTH = 360
 const LONG_TITLE_LENGTH = 14
 
 interface DetailHeaderProps {
@@ -32,7 +31,7 @@ const DetailHeader: React.FC<DetailHeaderProps> = ({
 }) => {
     const origin = useAppSelector(selectOrigin)
     const units = useAppSelector(selectUnits)
-    const isNarrow = useWindowDimensions().width < NARROW_WIDTH
+    const isNarrow = useIsNarrow()
     const distanceM =
         origin && coordinate && calculateDistanceM(origin, coordinate)
     const lines = [
