@@ -34,12 +34,10 @@ const timerArbitrary = fc.oneof(
     },
     {
         weight: 3,
-        arbitrary: fc
-            .integer({ min: -15, max: 40 })
-            .map(minute => ({
-                startMinute: minute,
-                endMinute: minute + 20.123,
-            })),
+        arbitrary: fc.integer({ min: -15, max: 40 }).map(minute => ({
+            startMinute: minute,
+            endMinute: minute + 20.123,
+        })),
     },
 )
 const createRouteArbitrary = maxLength =>

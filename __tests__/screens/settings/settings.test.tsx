@@ -1,8 +1,8 @@
-import { PARK_AREA, openSettings } from '../support/settings-flow'
-import { launchApp, press } from '../support/render-app'
+import { PARK_AREA, openSettings } from '../../support/settings-flow'
+import { launchApp, press } from '../../support/render-app'
 import { Share } from 'react-native'
 import { screen } from '@testing-library/react-native'
-import { spawnFactory } from '../../test-data/factories'
+import { spawnFactory } from '../../../test-data/factories'
 
 describe('Settings', () => {
     it.each(['Miles', 'Satellite', 'Light'])(

@@ -4,9 +4,9 @@ import {
     launchApp,
     press,
     typeText,
-} from '../support/render-app'
+} from '../../support/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { moveFromOrigin, placeFactory } from '../../test-data/factories'
+import { moveFromOrigin, placeFactory } from '../../../test-data/factories'
 import { AxiosError } from 'axios'
 
 const openPlaceForm = async options => {

@@ -2,7 +2,7 @@ import {
     PARK_AREA,
     WATCHING_SLICES,
     openAlerts,
-} from '../support/settings-flow'
+} from '../../support/settings-flow'
 import { act, screen } from '@testing-library/react-native'
 import {
     advanceClock,
@@ -10,11 +10,11 @@ import {
     launchApp,
     press,
     typeText,
-} from '../support/render-app'
-import { moveFromOrigin, spawnFactory } from '../../test-data/factories'
-import { FAKE_PUSH_TOKEN } from '../../dev/stand-ins/simulated-phone'
-import { TEST_DEVICE_IDS } from '../../server/dev/test-devices'
-import { isInsideShape } from '../../src/domain/geometry'
+} from '../../support/render-app'
+import { moveFromOrigin, spawnFactory } from '../../../test-data/factories'
+import { FAKE_PUSH_TOKEN } from '../../../dev/stand-ins/simulated-phone'
+import { TEST_DEVICE_IDS } from '../../../server/dev/test-devices'
+import { isInsideShape } from '../../../src/domain/geometry'
 
 const MINUTE_MS = 60_000
 const HARBOR_AREA = {

@@ -3,7 +3,7 @@ import {
     flushUpdates,
     launchApp,
     press,
-} from '../support/render-app'
+} from '../../support/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
 import {
     formatMinutesAhead,
@@ -13,8 +13,8 @@ import {
     questFactory,
     raidFactory,
     spawnFactory,
-} from '../../test-data/factories'
-import { launchAndScan } from '../support/scan-objects'
+} from '../../../test-data/factories'
+import { launchAndScan } from '../../support/scan-objects'
 
 const openRadarWith = async options => {
     const app = await launchAndScan(options)

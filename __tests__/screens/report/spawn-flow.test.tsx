@@ -1,6 +1,11 @@
-import { advanceClock, launchApp, press, typeText } from '../support/render-app'
+import {
+    advanceClock,
+    launchApp,
+    press,
+    typeText,
+} from '../../support/render-app'
 import { screen } from '@testing-library/react-native'
-import { spawnFactory } from '../../test-data/factories'
+import { spawnFactory } from '../../../test-data/factories'
 
 const openFormWithSpecies = async name => {
     await press('tab', 'Report')

@@ -4,7 +4,7 @@ import {
     launchApp,
     press,
     typeText,
-} from '../support/render-app'
+} from '../../support/render-app'
 import {
     formatMinutesAhead,
     gymStateFactory,
@@ -14,10 +14,10 @@ import {
     questFactory,
     raidFactory,
     spawnFactory,
-} from '../../test-data/factories'
+} from '../../../test-data/factories'
 import { screen, within } from '@testing-library/react-native'
 import { Modal } from 'react-native'
-import { launchAndScan } from '../support/scan-objects'
+import { launchAndScan } from '../../support/scan-objects'
 
 const getSheet = () => within(screen.getByLabelText('Details'))
 

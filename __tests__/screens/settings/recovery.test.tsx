@@ -1,9 +1,9 @@
-import { PARK_AREA, openSettings } from '../support/settings-flow'
-import { flushUpdates, launchApp, press } from '../support/render-app'
+import { PARK_AREA, openSettings } from '../../support/settings-flow'
+import { flushUpdates, launchApp, press } from '../../support/render-app'
 import { screen } from '@testing-library/react-native'
-import { useFeedExpiry } from '../../src/hooks/use-feed-expiry'
+import { useFeedExpiry } from '../../../src/hooks/use-feed-expiry'
 
-jest.mock('../../src/hooks/use-feed-expiry')
+jest.mock('../../../src/hooks/use-feed-expiry')
 
 beforeEach(() => {
     jest.spyOn(console, 'warn').mockImplementation(() => {})

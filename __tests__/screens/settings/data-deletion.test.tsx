@@ -1,13 +1,13 @@
-import { WATCHING_SLICES, openSettings } from '../support/settings-flow'
+import { WATCHING_SLICES, openSettings } from '../../support/settings-flow'
 import {
     createTestServer,
     flushUpdates,
     launchApp,
     press,
-} from '../support/render-app'
-import { DEVICE_ID_KEY } from '../../src/services/local/device-id'
+} from '../../support/render-app'
+import { DEVICE_ID_KEY } from '../../../src/services/local/device-id'
 import { screen } from '@testing-library/react-native'
-import { spawnFactory } from '../../test-data/factories'
+import { spawnFactory } from '../../../test-data/factories'
 
 const MINUTE_MS = 60_000
 
