@@ -1,8 +1,7 @@
+import { getGroupKey, isSameObject } from '../../rules/reports.ts'
 import type { StoredReport } from '../../rules/types.ts'
 import type { Transaction } from '../../database/pool.ts'
 import { getWatchTarget } from '../../rules/watches.ts'
-import { isSameObject } from '../../rules/reports.ts'
-import { listGroupReports } from '../reports/live-objects.ts'
 
 /**
  * Queues an alert for each device with a matching watch, unless the device reported the same object or
@@ -11,13 +10,16 @@ import { listGroupReports } from '../reports/live-objects.ts'
 export const queueAlerts = async (
     transaction: Transaction,
     report: StoredReport,
+    groupReports: StoredReport[],
     now: number,
 ): Promise<void> => {
     const target = getWatchTarget(report.input)
     if (!target) return
-    const objectReports = (
-        await listGroupReports(transaction, [report], now)
-    ).filter(other => isSameObject(report, other))
+    const objectReports = groupReports.filter(
+        other =>
+            getGroupKey(other) === getGroupKey(report) &&
+            isSameObject(report, other),
+    )
     // An area that crosses the antimeridian is stored with longitudes beyond ±180°.
     const wrappedLon = report.lon - 360 * Math.sign(report.lon)
     await transaction.query(

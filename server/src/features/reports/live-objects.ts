@@ -77,12 +77,15 @@ export const listGroupReports = async (
     )
 }
 
-/** Rebuilds the groups that changedReports belong or belonged to. The caller holds their scope locks. */
+/**
+ * Rebuilds the groups that changedReports belong or belonged to, and returns the groups' shown reports.
+ * The caller holds their scope locks.
+ */
 export const rebuildLiveObjects = async (
     transaction: Transaction,
     changedReports: StoredReport[],
     now: number,
-): Promise<void> => {
+): Promise<StoredReport[]> => {
     const reports = await listGroupReports(transaction, changedReports, now)
     const confirmations = await listConfirmations(
         transaction,
@@ -118,6 +121,7 @@ export const rebuildLiveObjects = async (
             ),
         ),
     )
+    return reports
 }
 
 export const listVisibleObjects = async (
@@ -137,14 +141,20 @@ export const listVisibleObjects = async (
     return rows
 }
 
-/** Describes what the map shows for the groups of changedReports, so a client can skip a scan. */
+/**
+ * Describes what the map shows for the groups of changedReports, so a client can skip a scan.
+ * rebuiltReports, the result of rebuildLiveObjects, saves a query.
+ */
 export const getMapUpdate = async (
     database: Database,
     changedReports: StoredReport[],
     viewerId: string,
     now: number,
+    rebuiltReports?: StoredReport[],
 ): Promise<MapUpdate> => {
-    const groupReports = await listGroupReports(database, changedReports, now)
+    const groupReports =
+        rebuiltReports ??
+        (await listGroupReports(database, changedReports, now))
     const visibleObjects = await listVisibleObjects(
         database,
         changedReports.map(getGroupKey),

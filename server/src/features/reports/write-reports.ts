@@ -69,6 +69,7 @@ const describeSavedReport = async (
     versions: StoredReport[],
     device: Device,
     now: number,
+    rebuiltReports?: StoredReport[],
 ): Promise<SavedReport> => {
     const [ownReport] = await describeOwnReports(
         transaction,
@@ -78,7 +79,13 @@ const describeSavedReport = async (
     )
     return {
         ...ownReport!,
-        mapUpdate: await getMapUpdate(transaction, versions, device.id, now),
+        mapUpdate: await getMapUpdate(
+            transaction,
+            versions,
+            device.id,
+            now,
+            rebuiltReports,
+        ),
     }
 }
 
@@ -89,9 +96,9 @@ const publishReport = async (
     now: number,
 ): Promise<SavedReport> => {
     await saveReports(transaction, [versions[0]])
-    await rebuildLiveObjects(transaction, versions, now)
-    await queueAlerts(transaction, versions[0], now)
-    return describeSavedReport(transaction, versions, device, now)
+    const groupReports = await rebuildLiveObjects(transaction, versions, now)
+    await queueAlerts(transaction, versions[0], groupReports, now)
+    return describeSavedReport(transaction, versions, device, now, groupReports)
 }
 
 /** Joins a duplicate spawn, or updates the device's own live report in the same group. */
