@@ -49,7 +49,7 @@ CREATE TABLE places (
     lon longitude NOT NULL,
     -- Not null for an event-only stop.
     event_ends timestamptz CHECK (event_ends IS NULL OR kind = 'stop'),
-    -- Not null while a suggested place is in the moderation queue.
+    -- Not null while a suggested or flagged place is in the moderation queue.
     queued_at timestamptz,
     updated_by uuid REFERENCES devices ON DELETE SET NULL,
     -- The Place schema as JSON text, which scans concatenate without parsing.
@@ -148,6 +148,16 @@ CREATE TABLE flags (
     PRIMARY KEY (report_id, device_id)
 );
 CREATE INDEX ON flags (device_id);
+
+-- A moderator's decision on the place, or an edit of it, deletes its flags.
+CREATE TABLE place_flags (
+    place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,
+    device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
+    reason text NOT NULL CHECK (length(reason) BETWEEN 1 AND 200),
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (place_id, device_id)
+);
+CREATE INDEX ON place_flags (device_id);
 
 CREATE TABLE confirmations (
     report_id uuid NOT NULL REFERENCES reports ON DELETE CASCADE,

@@ -41,6 +41,7 @@ const useEveryFeature = async device => {
     await device.addReport(spawnFactory.build({ speciesId: 1 }))
     const { id: placeId } = await expectSuccess(device.suggestPlace())
     await device.addReport(questFactory.build({ placeId }))
+    await device.flag({ type: 'place', id: placeId })
     await device.scan()
 }
 

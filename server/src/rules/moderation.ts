@@ -1,4 +1,4 @@
-import type { Device, ReportType, StoredReport } from './types.ts'
+import type { Device, Place, ReportType, StoredReport } from './types.ts'
 import { ApiError } from './errors.ts'
 import { FLAG_COUNT_TO_HIDE } from './limits.ts'
 import { formatTime } from './time.ts'
@@ -11,6 +11,10 @@ export interface Flag {
     reason: string
     isDismissed: boolean
     createdAt: number
+}
+
+export type PlaceFlag = Omit<Flag, 'reportId' | 'isDismissed'> & {
+    placeId: string
 }
 
 const CONFIRMABLE_TYPES: ReportType[] = ['spawn', 'raid', 'quest', 'invasion']
@@ -36,6 +40,18 @@ const assertNotReporter = (
     }
 }
 
+export const assertNotFlaggedBy = (
+    flags: (Flag | PlaceFlag)[],
+    device: Device,
+): void => {
+    if (flags.some(flag => flag.deviceId === device.id)) {
+        throw new ApiError(
+            'already_flagged',
+            'this device has already flagged targetId',
+        )
+    }
+}
+
 /** objectReports holds every report of the flagged object, and flags their existing flags. */
 export const assertFlaggable = (
     objectReports: StoredReport[],
@@ -51,12 +67,7 @@ export const assertFlaggable = (
         )
     }
     assertNotReporter(objectReports, device)
-    if (flags.some(flag => flag.deviceId === device.id)) {
-        throw new ApiError(
-            'already_flagged',
-            'this device has already flagged targetId',
-        )
-    }
+    assertNotFlaggedBy(flags, device)
 }
 
 /** Whether a new flag from device hides an object that already has previousFlags. */
@@ -103,6 +114,14 @@ export const selectEntryReports = (
             (!target.isHidden || report.isQueued === target.isQueued),
     )
 
+export const describeFlag = ({
+    reason,
+    createdAt,
+}: Flag | PlaceFlag): { reason: string; createdAt: string } => ({
+    reason,
+    createdAt: formatTime(createdAt),
+})
+
 /** Lists the open flags of an entry's reports, one per device. */
 export const describeOpenFlags = (
     entryReports: StoredReport[],
@@ -117,10 +136,7 @@ export const describeOpenFlags = (
             )
             .map(flag => [flag.deviceId, flag]),
     )
-    return [...flagByDeviceId.values()].map(({ reason, createdAt }) => ({
-        reason,
-        createdAt: formatTime(createdAt),
-    }))
+    return [...flagByDeviceId.values()].map(describeFlag)
 }
 
 export const getRevision = (objectReports: StoredReport[]): number =>
@@ -145,6 +161,23 @@ export const assertDecidable = (
         throw new ApiError(
             'already_handled',
             `a moderator has already handled report ${objectReports[0]!.id}`,
+        )
+    }
+}
+
+/** A place awaits a decision while it is unconfirmed or flagged. Only a suggestion has a reporter to block. */
+export const assertPlaceDecidable = (
+    place: Place,
+    flags: PlaceFlag[],
+    decision: Decision,
+): void => {
+    if (
+        !place.isUnconfirmed &&
+        (flags.length === 0 || decision === 'block-reporter')
+    ) {
+        throw new ApiError(
+            'already_handled',
+            `a moderator has already confirmed place ${place.id}`,
         )
     }
 }

@@ -4,6 +4,7 @@ import {
     queryReports,
 } from '../reports/queries.ts'
 import { type Transaction, lockKeys } from '../../database/pool.ts'
+import { dequeuePlacesFlaggedOnlyBy } from '../flags/place-flags.ts'
 import { lockDeviceIfExists } from './queries.ts'
 import { rebuildLiveObjects } from '../reports/live-objects.ts'
 import { transferAlerts } from '../alerts/queries.ts'
@@ -43,6 +44,7 @@ export const deleteDevice = async (
            AND NOT EXISTS (SELECT FROM flags WHERE report_id = reports.id AND device_id <> $1 AND NOT is_dismissed)`,
         [deviceId],
     )
+    await dequeuePlacesFlaggedOnlyBy(transaction, deviceId)
     await transaction.query('DELETE FROM devices WHERE id = $1', [deviceId])
     await rebuildLiveObjects(transaction, affectedReports, now)
 }

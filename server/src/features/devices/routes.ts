@@ -17,6 +17,7 @@ const Profile = createObjectSchema(
         id: Uuid,
         role: createEnumSchema(['player', 'moderator']),
         trust: Type.Integer({ minimum: 0, maximum: 100 }),
+        isBlocked: Type.Optional(Type.Literal(true)),
     },
     'Profile',
 )
@@ -38,6 +39,7 @@ export const deviceRoutes: Routes = async (app, { pool }) => {
             id: device.id,
             role: device.role,
             trust: device.trust,
+            isBlocked: device.isBlocked || undefined,
         }),
     )
 

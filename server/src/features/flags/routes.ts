@@ -1,16 +1,23 @@
-import { MapUpdate, ReportType } from '../reports/schemas.ts'
 import {
     Uuid,
+    createEnumSchema,
     createObjectSchema,
     createTextSchema,
 } from '../../schemas/common.ts'
+import { MapUpdate } from '../reports/schemas.ts'
+import { REPORT_TYPES } from '../../rules/types.ts'
 import type { Routes } from '../../context.ts'
 import { Type } from 'typebox'
+import { flagPlace } from './flag-place.ts'
 import { flagReport } from './flag-report.ts'
 import { runTransaction } from '../../database/pool.ts'
 
 const FlagInput = createObjectSchema(
-    { targetType: ReportType, targetId: Uuid, reason: createTextSchema(200) },
+    {
+        targetType: createEnumSchema([...REPORT_TYPES, 'place']),
+        targetId: Uuid,
+        reason: createTextSchema(200),
+    },
     'FlagInput',
 )
 
@@ -24,17 +31,29 @@ export const flagRoutes: Routes = async (app, { pool, clock }) => {
         '/flags',
         {
             schema: {
-                summary: 'Flag a report as wrong',
+                summary: 'Flag a report or a place as wrong',
                 body: FlagInput,
                 response: { 201: FlagResult },
             },
         },
-        async ({ device, body }, reply) =>
+        async ({ device, body: { targetType, ...flag } }, reply) =>
             reply
                 .code(201)
                 .send(
                     await runTransaction(pool, transaction =>
-                        flagReport(transaction, device.id, body, clock.now()),
+                        targetType === 'place'
+                            ? flagPlace(
+                                  transaction,
+                                  device.id,
+                                  flag,
+                                  clock.now(),
+                              )
+                            : flagReport(
+                                  transaction,
+                                  device.id,
+                                  { ...flag, targetType },
+                                  clock.now(),
+                              ),
                     ),
                 ),
     )

@@ -2,6 +2,7 @@ import {
     type Decision,
     assertBlockable,
     assertDecidable,
+    assertPlaceDecidable,
 } from '../../rules/moderation.ts'
 import type { Device, StoredReport } from '../../rules/types.ts'
 import { type MapUpdate, getMapUpdate } from '../reports/live-objects.ts'
@@ -13,16 +14,20 @@ import {
 } from '../reports/queries.ts'
 import { type Transaction, lockKeys } from '../../database/pool.ts'
 import { editPlace, lockPlace, removePlace } from '../places/write-places.ts'
-import { findLastEditorId, findPlace } from '../places/queries.ts'
+import {
+    findLastEditorId,
+    findPlace,
+    listUnusedSuggestionIds,
+} from '../places/queries.ts'
 import { lockDeviceIfExists, markDeviceBlocked } from '../devices/queries.ts'
-import { ApiError } from '../../rules/errors.ts'
 import { dismissFlags } from '../flags/queries.ts'
 import { getPlaceScopeKey } from '../../rules/resolve-report.ts'
+import { listPlaceFlags } from '../flags/place-flags.ts'
 import { lockEntryReports } from '../reports/lock-object.ts'
 import { setReportsHidden } from './visibility.ts'
 
 export interface DecisionRequest {
-    /** A report or a suggested place. */
+    /** A report or a queued place. */
     targetId: string
     decision: Decision
     moderator: Device
@@ -69,6 +74,27 @@ const blockDevice = async (
     return listReports()
 }
 
+/** Removes a blocked device's unused suggestions and returns their ids. Its other suggestions stay queued. */
+const removeSuggestions = async (
+    transaction: Transaction,
+    deviceId: string,
+): Promise<string[]> => {
+    await lockKeys(
+        transaction,
+        (await listUnusedSuggestionIds(transaction, deviceId)).map(
+            getPlaceScopeKey,
+        ),
+    )
+    const placeIds = await listUnusedSuggestionIds(transaction, deviceId)
+    for (const placeId of placeIds) await removePlace(transaction, placeId)
+    return placeIds
+}
+
+const addStaleIds = (mapUpdate: MapUpdate, ids: string[]): MapUpdate => ({
+    ...mapUpdate,
+    staleIds: [...ids, ...mapUpdate.staleIds],
+})
+
 const decideReport = async (
     transaction: Transaction,
     { targetId, decision, moderator, expectedRevision }: DecisionRequest,
@@ -100,7 +126,14 @@ const decideReport = async (
         { isHidden: decision !== 'keep' },
         now,
     )
-    return getMapUpdate(transaction, reports, moderator.id, now)
+    const removedPlaceIds =
+        decision === 'block-reporter'
+            ? await removeSuggestions(transaction, deviceId)
+            : []
+    return addStaleIds(
+        await getMapUpdate(transaction, reports, moderator.id, now),
+        removedPlaceIds,
+    )
 }
 
 /** keep confirms the place; hide and block-reporter remove it. */
@@ -109,12 +142,11 @@ const decidePlace = async (
     { targetId, decision, moderator }: DecisionRequest,
     now: number,
 ): Promise<MapUpdate> => {
-    if (!(await lockPlace(transaction, targetId)).isUnconfirmed) {
-        throw new ApiError(
-            'already_handled',
-            `a moderator has already confirmed place ${targetId}`,
-        )
-    }
+    assertPlaceDecidable(
+        await lockPlace(transaction, targetId),
+        await listPlaceFlags(transaction, [targetId]),
+        decision,
+    )
     if (decision === 'keep') {
         return {
             staleIds: [],
@@ -138,13 +170,16 @@ const decidePlace = async (
         now,
     )
     await removePlace(transaction, targetId)
+    const removedPlaceIds = suggesterId
+        ? await removeSuggestions(transaction, suggesterId)
+        : []
     const mapUpdate = await getMapUpdate(
         transaction,
         [...reports, ...placeReports],
         moderator.id,
         now,
     )
-    return { ...mapUpdate, staleIds: [targetId, ...mapUpdate.staleIds] }
+    return addStaleIds(mapUpdate, [targetId, ...removedPlaceIds])
 }
 
 export const applyDecision = async (

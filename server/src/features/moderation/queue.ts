@@ -2,6 +2,7 @@ import { OLDEST_FIRST, listMergedReports } from '../reports/queries.ts'
 import type { QueueEntry, QueuePage, QueueQuery } from './schemas.ts'
 import { buildObjectFields, mergeReports } from '../../rules/live-objects.ts'
 import {
+    describeFlag,
     describeOpenFlags,
     getRevision,
     selectEntryReports,
@@ -12,12 +13,13 @@ import type { Static } from 'typebox'
 import { formatTime } from '../../rules/time.ts'
 import { getPlaceId } from '../../rules/reports.ts'
 import { listFlags } from '../flags/queries.ts'
+import { listPlaceFlags } from '../flags/place-flags.ts'
 
 const PAGE_SIZE = 20
 
 interface QueueRow {
     id: string
-    /** Null for a suggested place. */
+    /** Null for a place. */
     mergeId: string | null
     sortTime: Date
     trust: number | null
@@ -102,24 +104,31 @@ const buildEntries = async (
         reports.map(report => report.id),
     )
     const placeById = await getPlacesOfReports(database, reports)
-    const suggestedPlaces = await listPlacesById(
+    const queuedPlaces = await listPlacesById(
         database,
         rows.filter(row => !row.mergeId).map(row => row.id),
+    )
+    const placeFlags = await listPlaceFlags(
+        database,
+        queuedPlaces.map(place => place.id),
     )
 
     return rows.flatMap(
         ({ id, sortTime, trust }): Static<typeof QueueEntry>[] => {
-            const suggestedPlace = suggestedPlaces.find(
-                place => place.id === id,
-            )
-            if (suggestedPlace) {
+            const queuedPlace = queuedPlaces.find(place => place.id === id)
+            if (queuedPlace) {
                 return [
                     {
                         kind: 'place',
                         id,
-                        place: suggestedPlace,
-                        suggestedAt: formatTime(sortTime.getTime()),
-                        reporterTrust: trust ?? undefined,
+                        place: queuedPlace,
+                        queuedAt: formatTime(sortTime.getTime()),
+                        flags: placeFlags
+                            .filter(flag => flag.placeId === id)
+                            .map(describeFlag),
+                        reporterTrust: queuedPlace.isUnconfirmed
+                            ? (trust ?? undefined)
+                            : undefined,
                     },
                 ]
             }

@@ -33,6 +33,10 @@ export const DecisionQuery = createObjectSchema({
     ),
 })
 
+const Flags = Type.Array(
+    createObjectSchema({ reason: Type.String(), createdAt: Time }),
+)
+
 export const QueueEntry = Type.Union(
     [
         createObjectSchema(
@@ -43,12 +47,7 @@ export const QueueEntry = Type.Union(
                 place: Type.Optional(Place),
                 isHidden: Type.Boolean(),
                 revision: Type.Integer(),
-                flags: Type.Array(
-                    createObjectSchema({
-                        reason: Type.String(),
-                        createdAt: Time,
-                    }),
-                ),
+                flags: Flags,
             },
             'ReportQueueEntry',
         ),
@@ -57,7 +56,8 @@ export const QueueEntry = Type.Union(
                 kind: Type.Literal('place'),
                 id: Uuid,
                 place: Place,
-                suggestedAt: Time,
+                queuedAt: Time,
+                flags: Flags,
                 reporterTrust: Type.Optional(Type.Integer()),
             },
             'PlaceQueueEntry',

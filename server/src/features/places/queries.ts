@@ -106,6 +106,19 @@ export const deletePlace = async (
     await transaction.query('DELETE FROM places WHERE id = $1', [id])
 }
 
+/** Returns the device's unconfirmed places at which no other device has a report. */
+export const listUnusedSuggestionIds = async (
+    database: Database,
+    deviceId: string,
+): Promise<string[]> => {
+    const { rows } = await database.query<{ id: string }>(
+        `SELECT id FROM places WHERE updated_by = $1 AND body::jsonb ? 'isUnconfirmed'
+           AND NOT EXISTS (SELECT FROM reports WHERE place_id = places.id AND device_id <> $1)`,
+        [deviceId],
+    )
+    return rows.map(row => row.id)
+}
+
 export const findLastEditorId = async (
     database: Database,
     placeId: string,

@@ -18,6 +18,7 @@ import {
 } from '../devices/submissions.ts'
 import { deletePlace, findPlace, getPlace, savePlaces } from './queries.ts'
 import { assertNotBlocked } from '../../rules/reports.ts'
+import { deletePlaceFlags } from '../flags/place-flags.ts'
 import { geography } from '../../geography.ts'
 import { getPlaceScopeKey } from '../../rules/resolve-report.ts'
 import { lockDevice } from '../devices/queries.ts'
@@ -73,7 +74,7 @@ export const createPlace = async (
     return place
 }
 
-/** Also confirms a suggested place, moves its reports and deletes those that its kind no longer fits. */
+/** Also confirms the place, dismisses its flags, moves its reports and deletes those that its kind no longer fits. */
 export const editPlace = async (
     transaction: Transaction,
     moderatorId: string,
@@ -87,6 +88,7 @@ export const editPlace = async (
         geography.getCellToken,
     )
     await savePlaces(transaction, [place], moderatorId, now)
+    await deletePlaceFlags(transaction, id)
     const reports = await queryReports(
         transaction,
         `SELECT ${REPORT_COLUMNS} FROM reports WHERE place_id = $1`,
