@@ -8,7 +8,7 @@ import { collectAlertsInBackground } from '../src/services/data/collect-alerts'
 import { createMemoryStorage } from '../dev/stand-ins/memory-storage'
 import { getWatchArea } from '../src/domain/watches'
 import { randomUUID } from 'node:crypto'
-import { serializeSlice } from '../__tests__/utils/stored-slices'
+import { serializeSlice } from '../test-data/stored-slices'
 
 const DRATINI_ID = 147
 const PERFECT_IVS = { ivAtk: 15, ivDef: 15, ivSta: 15 }

@@ -112,14 +112,12 @@ describeBackends('moderation', () => {
 
 describeBackends('places', () => {
     const suggestStop = (api, origin) =>
-        api
-            .createDevice()
-            .client.post('/place-suggestions', {
-                id: randomUUID(),
-                kind: 'stop',
-                name: 'Mural',
-                ...origin,
-            })
+        api.createDevice().client.post('/place-suggestions', {
+            id: randomUUID(),
+            kind: 'stop',
+            name: 'Mural',
+            ...origin,
+        })
 
     test('are listed nearest first', async ({ api, origin }) => {
         const far = await api.addPlace({ lat: origin.lat + 0.0003 })
@@ -206,5 +204,38 @@ describeBackends('places', () => {
         await api.advanceClock(300)
 
         expect(await api.scan()).toMatchObject({ places: [], lures: [] })
+    })
+})
+
+describeBackends('place moderation', () => {
+    const suggestStop = async (device, { lat, lon }) =>
+        (
+            await device.client.post('/place-suggestions', {
+                id: randomUUID(),
+                kind: 'stop',
+                name: 'Mural',
+                lat,
+                lon,
+            })
+        ).data
+
+    test('queues a flagged place until it is kept', async ({ api }) => {
+        const place = await suggestStop(api.createDevice(), api.buildSpawn())
+        await decide(api, place, 'keep')
+
+        await api.createDevice().flag({ type: 'place', id: place.id })
+
+        expect((await decide(api, place, 'keep')).status).toBe(200)
+        expect((await decide(api, place, 'keep')).status).toBe(409)
+    })
+
+    test("removes a blocked device's unused suggestions", async ({ api }) => {
+        const spammer = api.createDevice()
+        const spawn = await api.addReport(api.buildSpawn(), spammer)
+        await suggestStop(spammer, spawn)
+
+        await decide(api, spawn, 'block-reporter')
+
+        expect((await api.scan()).places).toEqual([])
     })
 })

@@ -14,7 +14,7 @@ import { loadStore } from '../../src/store/load-store'
 import { persistSlice } from '../../src/store/persistence'
 import { persistStore } from 'redux-persist'
 import { scanReceived } from '../../src/store/slices/feed-slice'
-import { serializeSlice } from '../utils/stored-slices'
+import { serializeSlice } from '../../test-data/stored-slices'
 
 beforeEach(() => jest.useFakeTimers())
 

@@ -35,16 +35,22 @@ export const queueAlerts = (store: MemoryStore, report: StoredReport): void => {
 }
 
 export const deviceRoutes = [
-    defineRoute('get', '/me', ({ device: { id, role, trust } }) => ({
+    defineRoute('get', '/health', () => ({ status: 'ok' })),
+
+    defineRoute('get', '/me', ({ device: { id, role, trust, isBlocked } }) => ({
         id,
         role,
         trust,
+        isBlocked: isBlocked || undefined,
     })),
 
     defineRoute('delete', '/me', ({ store, device }) => {
         store.devices = store.devices.filter(other => other !== device)
         store.deleteReports(report => report.deviceId === device.id)
         store.flags = store.flags.filter(flag => flag.deviceId !== device.id)
+        store.placeFlags = store.placeFlags.filter(
+            flag => flag.deviceId !== device.id,
+        )
         store.confirmations = store.confirmations.filter(
             confirmation => confirmation.deviceId !== device.id,
         )

@@ -1,6 +1,7 @@
 import {
     assertConfirmable,
     assertFlaggable,
+    assertNotFlaggedBy,
     isHiddenByFlag,
 } from '../../server/src/rules/moderation.ts'
 import {
@@ -22,6 +23,27 @@ export const feedbackRoutes = [
             body: { targetType, targetId, reason },
         }) => {
             assertNotBlocked(device)
+            setStatus(201)
+            const submission = {
+                id: createUuid(),
+                kind: 'flag',
+                targetId,
+            } as const
+            if (targetType === 'place') {
+                const place = store.getPlace(targetId)
+                assertNotFlaggedBy(store.listPlaceFlags(targetId), device)
+                store.recordSubmission(device, submission)
+                store.placeFlags.push({
+                    placeId: targetId,
+                    deviceId: device.id,
+                    reason: reason.trim(),
+                    createdAt: now,
+                })
+                return {
+                    isHidden: false,
+                    mapUpdate: { staleIds: [], objects: [], places: [place] },
+                }
+            }
             const reports = selectLiveObjectReports(
                 store.listObjectReports(targetId),
                 now,
@@ -30,11 +52,7 @@ export const feedbackRoutes = [
                 reports.some(report => report.id === flag.reportId),
             )
             assertFlaggable(reports, targetType, previousFlags, device)
-            store.recordSubmission(device, {
-                id: createUuid(),
-                kind: 'flag',
-                targetId,
-            })
+            store.recordSubmission(device, submission)
             for (const report of reports) {
                 store.flags.push({
                     reportId: report.id,
@@ -47,7 +65,6 @@ export const feedbackRoutes = [
             }
             const isHidden = isHiddenByFlag(previousFlags, device)
             if (isHidden) store.setHidden(reports, { isHidden })
-            setStatus(201)
             return { isHidden, mapUpdate: store.getMapUpdate(reports, device) }
         },
     ),

@@ -5,6 +5,7 @@ import type {
     StoredReport,
     Watch,
 } from '../../server/src/rules/types.ts'
+import type { Flag, PlaceFlag } from '../../server/src/rules/moderation.ts'
 import {
     INITIAL_TRUST,
     type TrustEffect,
@@ -26,7 +27,6 @@ import {
     buildLiveObjects,
 } from '../../server/src/rules/live-objects.ts'
 import { ApiError } from '../../server/src/rules/errors.ts'
-import type { Flag } from '../../server/src/rules/moderation.ts'
 import { v4 as createUuid } from 'uuid'
 
 export interface MemoryDevice extends Device {
@@ -56,6 +56,7 @@ export class MemoryStore {
     /** Oldest first. */
     reports: StoredReport[] = []
     flags: Flag[] = []
+    placeFlags: PlaceFlag[] = []
     confirmations: Confirmation[] = []
 
     constructor(readonly getTime: () => number) {}
@@ -106,6 +107,10 @@ export class MemoryStore {
         if (!place)
             throw new ApiError('place_not_found', `place ${id} does not exist`)
         return place
+    }
+
+    listPlaceFlags(placeId: string): PlaceFlag[] {
+        return this.placeFlags.filter(flag => flag.placeId === placeId)
     }
 
     listObjectReports(reportId: string): StoredReport[] {

@@ -3,6 +3,8 @@ import {
     assertBlockable,
     assertDecidable,
     assertModerator,
+    assertPlaceDecidable,
+    describeFlag,
     describeOpenFlags,
     getRevision,
     selectEntryReports,
@@ -10,11 +12,11 @@ import {
 import type { MapUpdate, MemoryDevice, MemoryStore } from './memory-store'
 import type { Place, StoredReport } from '../../server/src/rules/types.ts'
 import {
+    addStaleIds,
     buildObjectFields,
     mergeReports,
 } from '../../server/src/rules/live-objects.ts'
 import { editPlace, removePlace } from './place-routes'
-import { ApiError } from '../../server/src/rules/errors.ts'
 import { defineRoute } from './route'
 import { formatTime } from '../../server/src/rules/time.ts'
 import { getPlaceId } from '../../server/src/rules/reports.ts'
@@ -25,8 +27,10 @@ const findSuggester = (
     store: MemoryStore,
     place: Place,
 ): MemoryDevice | undefined =>
-    store.devices.find(device =>
-        device.submissions.some(({ id }) => id === place.id),
+    store.devices.find(
+        device =>
+            place.isUnconfirmed &&
+            device.submissions.some(({ id }) => id === place.id),
     )
 
 const buildReportEntry = (
@@ -52,14 +56,15 @@ const buildReportEntry = (
 
 const buildPlaceEntry = (store: MemoryStore, place: Place): object => {
     const suggester = findSuggester(store, place)
-    const suggestedAt =
-        suggester?.submissions.find(({ id }) => id === place.id)?.createdAt ??
-        store.getTime()
+    const flags = store.listPlaceFlags(place.id)
+    const firstEvent =
+        suggester?.submissions.find(({ id }) => id === place.id) ?? flags.at(0)
     return {
         kind: 'place',
         id: place.id,
         place,
-        suggestedAt: formatTime(suggestedAt),
+        queuedAt: formatTime(firstEvent?.createdAt ?? store.getTime()),
+        flags: flags.map(describeFlag),
         reporterTrust: suggester?.trust,
     }
 }
@@ -94,17 +99,33 @@ const blockDevice = (
     )
 }
 
+/** Removes a blocked device's suggestions at which no other device has a report, and returns their ids. */
+const removeSuggestions = (
+    store: MemoryStore,
+    device: MemoryDevice,
+): string[] => {
+    const placeIds = store.places
+        .filter(place => findSuggester(store, place) === device)
+        .map(place => place.id)
+        .filter(
+            id =>
+                !store.reports.some(
+                    report =>
+                        getPlaceId(report.input) === id &&
+                        report.deviceId !== device.id,
+                ),
+        )
+    for (const id of placeIds) removePlace(store, id)
+    return placeIds
+}
+
 const decidePlace = (
     store: MemoryStore,
     place: Place,
     decision: Decision,
     moderator: MemoryDevice,
 ): MapUpdate => {
-    if (!place.isUnconfirmed)
-        throw new ApiError(
-            'already_handled',
-            `a moderator has already confirmed place ${place.id}`,
-        )
+    assertPlaceDecidable(place, store.listPlaceFlags(place.id), decision)
     if (decision === 'keep')
         return {
             staleIds: [],
@@ -119,11 +140,12 @@ const decidePlace = (
         report => getPlaceId(report.input) === place.id,
     )
     removePlace(store, place.id)
+    const removedPlaceIds = suggester ? removeSuggestions(store, suggester) : []
     const mapUpdate = store.getMapUpdate(
         [...reports, ...placeReports],
         moderator,
     )
-    return { ...mapUpdate, staleIds: [place.id, ...mapUpdate.staleIds] }
+    return addStaleIds(mapUpdate, [place.id, ...removedPlaceIds])
 }
 
 export const moderationRoutes = [
@@ -144,7 +166,10 @@ export const moderationRoutes = [
                     ) === index,
             )
         const places = store.places.filter(
-            place => place.isUnconfirmed && !isHiddenView,
+            place =>
+                !isHiddenView &&
+                (place.isUnconfirmed ||
+                    store.listPlaceFlags(place.id).length > 0),
         )
         return {
             entries: [
@@ -184,7 +209,19 @@ export const moderationRoutes = [
                           ]
                         : entryReports
                 decideReports(store, reports, { isHidden: decision !== 'keep' })
-                return { mapUpdate: store.getMapUpdate(reports, device) }
+                const removedPlaceIds =
+                    decision === 'block-reporter'
+                        ? removeSuggestions(
+                              store,
+                              store.getDevice(target.deviceId),
+                          )
+                        : []
+                return {
+                    mapUpdate: addStaleIds(
+                        store.getMapUpdate(reports, device),
+                        removedPlaceIds,
+                    ),
+                }
             },
         ),
     ),

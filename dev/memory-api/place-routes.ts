@@ -38,6 +38,7 @@ export const editPlace = (
         applyPlacePatch(store.getPlace(id), patch),
         geography.getCellToken,
     )
+    store.placeFlags = store.placeFlags.filter(flag => flag.placeId !== id)
     store.places = store.places.map(stored =>
         stored.id === id ? place : stored,
     )

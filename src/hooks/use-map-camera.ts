@@ -34,13 +34,14 @@ const MAX_PAN_THRESHOLD_M = 400
 const MIN_KEPT_ZOOM = 14
 /** A drag is reported only when it ends, so the map does not follow for this long after a touch. */
 const FOLLOW_PAUSE_MS = 3000
+const FOCUS_FOLLOW_PAUSE_MS = 30_000
 
 interface MapCameraControl {
     mapRef: RefObject<MapHandle | null>
     initialCamera: MapCamera
     region: MapRegion | undefined
     handleRegionChange: (region: MapRegion) => void
-    pauseFollowing: () => void
+    handleTouch: () => void
     moveCamera: (camera: MapCamera) => void
     /** Centers the map on a point, which also picks it for a player without a location. */
     centerOn: (center: Coordinate) => void
@@ -71,6 +72,7 @@ export const useMapCamera = (): MapCameraControl => {
     const activeArea = useAppSelector(selectActiveArea)
     const focus = useAppSelector(state => state.session.mapFocus)
     const isPannedAway = useAppSelector(state => state.session.isPannedAway)
+    const radiusM = useAppSelector(state => state.settings.radiusM)
     const storedZoom = useAppSelector(
         state => state.viewport.camera?.zoom ?? STREET_ZOOM,
     )
@@ -81,12 +83,25 @@ export const useMapCamera = (): MapCameraControl => {
     const moveCamera = (camera: MapCamera): void =>
         mapRef.current?.moveCamera(camera)
 
+    const pauseFollowing = (durationMs: number): void => {
+        followResumeTime.current = clock.now() + durationMs
+    }
+
+    /** Showing an object within the player's radius is not a pan, so scans stay around the player. */
+    const isPan = (from: Coordinate, camera: MapCamera): boolean => {
+        const isOnNearbyFocus =
+            focus &&
+            !isAwayFrom(focus, camera) &&
+            calculateDistanceM(from, focus) <= radiusM
+        return !isOnNearbyFocus && isAwayFrom(from, camera)
+    }
+
     // Stored at once, because a map on a hidden tab reports no region until it is shown.
     const storeCamera = (camera: MapCamera): void => {
         dispatch(cameraMoved(camera))
         dispatch(
             pannedAwayChanged(
-                position !== undefined && isAwayFrom(position, camera),
+                position !== undefined && isPan(position, camera),
             ),
         )
     }
@@ -116,7 +131,10 @@ export const useMapCamera = (): MapCameraControl => {
     })
     useEffect(() => showScope(activeArea), [activeArea])
 
-    const showFocus = useEffectEvent(centerOn)
+    const showFocus = useEffectEvent((point: Coordinate) => {
+        pauseFollowing(FOCUS_FOLLOW_PAUSE_MS)
+        centerOn(point)
+    })
     useEffect(() => focus && showFocus(focus), [focus])
 
     const handleRegionChange = (next: MapRegion): void => {
@@ -129,9 +147,7 @@ export const useMapCamera = (): MapCameraControl => {
         initialCamera,
         region,
         handleRegionChange,
-        pauseFollowing: () => {
-            followResumeTime.current = clock.now() + FOLLOW_PAUSE_MS
-        },
+        handleTouch: () => pauseFollowing(FOLLOW_PAUSE_MS),
         moveCamera,
         centerOn,
     }

@@ -12,8 +12,10 @@ import { useToast } from '../context/toast-context'
 
 const describeOutcome = (entry: QueueEntry, decision: Decision): string => {
     if (decision === 'block-reporter') return 'Reporter blocked.'
-    if (entry.kind === 'place')
-        return decision === 'keep' ? 'Place confirmed.' : 'Place removed.'
+    if (entry.kind === 'place') {
+        if (decision === 'hide') return 'Place removed.'
+        return entry.place.isUnconfirmed ? 'Place confirmed.' : 'Place kept.'
+    }
     if (decision === 'hide') return 'Report hidden.'
     return entry.isHidden ? 'Report restored.' : 'Report kept.'
 }

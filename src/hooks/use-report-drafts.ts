@@ -5,7 +5,6 @@ import {
 } from '../utils/forms/report-form'
 import type { ReportType, SavedReport } from '../types/models'
 import { useCreateReport } from './use-create-report'
-import { useProfile } from './use-profile'
 import { useState } from 'react'
 
 interface ReportDrafts {
@@ -25,8 +24,6 @@ export const useReportDrafts = (
         () => new Map<ReportType, ReportFormValues>(),
     )
     const mutation = useCreateReport()
-    // Any response measures the clock offset, which is unknown if a report would be the first request.
-    useProfile()
     const reportForm: ReportForm = useReportForm({
         defaultValues: getReportFormDefaults('spawn'),
         mutation,

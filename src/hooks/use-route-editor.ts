@@ -10,6 +10,7 @@ import {
 } from '../utils/create-stop'
 import {
     selectDraftStops,
+    selectSourceRoute,
     stopRemoved,
     stopsAdded,
 } from '../store/slices/routes-slice'
@@ -18,6 +19,7 @@ import type { RouteStop } from '../types/routes'
 import { selectFeed } from '../store/selectors/feed-selectors'
 import { selectFilteredFeed } from '../store/selectors/filter-selectors'
 import { selectPosition } from '../store/slices/session-slice'
+import { selectResolvedStops } from '../store/selectors/route-selectors'
 import { useMemo } from 'react'
 import { useRuntime } from '../context/runtime-context'
 import { useToast } from '../context/toast-context'
@@ -37,7 +39,18 @@ export const useRouteEditor = (): RouteEditor => {
     const showToast = useToast()
 
     return useMemo(() => {
+        // An unsaved route outlives its objects, and their stops would fill it. A saved route keeps them.
+        const removeEndedStops = (): void => {
+            const state = store.getState()
+            if (selectSourceRoute(state)) return
+            for (const { stop, report } of selectResolvedStops(state)) {
+                if (stop.reportType && !report)
+                    store.dispatch(stopRemoved(stop.id))
+            }
+        }
+
         const addStop = (stop: RouteStop): void => {
+            removeEndedStops()
             const stops = selectDraftStops(store.getState())
             if (stops.some(other => getStopKey(other) === getStopKey(stop)))
                 showToast({ message: 'That stop is already on your route.' })
@@ -60,6 +73,7 @@ export const useRouteEditor = (): RouteEditor => {
                 else showToast({ message: 'That is no longer on the map.' })
             },
             addNearestObjects: mapCenter => {
+                removeEndedStops()
                 const state = store.getState()
                 const { reports, hiddenCount } = selectFilteredFeed(state)
                 const stops = findNearestTargets(

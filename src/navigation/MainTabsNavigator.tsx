@@ -14,6 +14,7 @@ import TabBar from './TabBar'
 import type { TabParamList } from '../types/navigation'
 import { filtersSheetToggled } from '../store/slices/session-slice'
 import { selectActiveFilterCount } from '../store/selectors/filter-selectors'
+import { useClockSync } from '../hooks/use-clock-sync'
 import { useCooldownHaptics } from '../hooks/use-cooldown-haptics'
 
 const Tabs = createBottomTabNavigator<TabParamList>()
@@ -27,6 +28,7 @@ const EmptyScreen: React.FC = () => null
 
 const MainTabsNavigator: React.FC = () => {
     const dispatch = useAppDispatch()
+    useClockSync()
     useCooldownHaptics()
     const activeFilterCount = useAppSelector(selectActiveFilterCount)
     return (

@@ -8,6 +8,9 @@ const UNREACHABLE_MESSAGE =
 const SERVER_MESSAGE =
     'Tallgrass is having trouble right now. Try again in a moment.'
 
+export const BLOCKED_MESSAGE =
+    'A moderator has blocked this device from contributing. You can still scan.'
+
 const MESSAGES: Partial<Record<ErrorCode, string>> = {
     invalid_request:
         'Some of those details weren’t accepted. Check them and try again.',
@@ -16,14 +19,13 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
     wrong_place_kind:
         'That place has changed and no longer fits this report. Pick another place.',
     forbidden: 'This device isn’t allowed to do that.',
-    device_blocked:
-        'A moderator has blocked this device from contributing. You can still scan.',
+    device_blocked: BLOCKED_MESSAGE,
     own_report: 'That’s your own report.',
     edit_window_closed: 'Reports can only be edited for 10 minutes.',
     place_not_found: 'That place is no longer on the map.',
     report_not_found: 'That report has been deleted.',
     report_not_live: 'That report is no longer live.',
-    already_flagged: 'You’ve already flagged this report.',
+    already_flagged: 'You’ve already flagged this.',
     already_handled: 'Another moderator has already handled this.',
 }
 

@@ -28,8 +28,9 @@ export interface MarkerDescription extends MarkerAppearance {
     accessibilityLabel: string
 }
 
+/** Rounds down, because now can be up to a minute old. */
 const formatMinutesUntil = (time: string, now: number): string =>
-    `${Math.max(1, Math.ceil((Date.parse(time) - now) / MINUTE_MS))}m`
+    `${Math.max(1, Math.floor((Date.parse(time) - now) / MINUTE_MS))}m`
 
 const getRaidLabel = (raid: Raid, now: number): string =>
     isEgg(raid, now) && raid.bossSpeciesId === undefined

@@ -67,10 +67,10 @@ describe('scanning', () => {
     )
 
     it('succeeds from the Retry of a failed scan', async () => {
-        await launchAndScan({
-            reports: [spawnFactory.build()],
-            phoneState: { nextRequestFailure: 'serverError' },
-        })
+        const { server, updatePhone } = await launchApp()
+        await server.addReport(spawnFactory.build())
+        await updatePhone({ nextRequestFailure: 'serverError' })
+        await press('button', 'Scan now')
 
         await press('button', 'Retry')
 

@@ -68,6 +68,16 @@ const listStopTitles = () =>
     listLegLabels().map(label => label.match(/^\d+\. ([^,]+)/)[1])
 
 describe('picking stops', () => {
+    it('drops the ended stops of an unsaved route when another is added', async () => {
+        await openFilledPlanner()
+        await advanceClock(7 * 60_000)
+
+        await pressMap(500)
+
+        expect(listStopTitles()).toHaveLength(2)
+        expect(listStopTitles()).not.toContain('Pikachu')
+    })
+
     it('adds a pressed marker', async () => {
         await openPlanner({ server: await createServerWithSpawns() })
 

@@ -13,7 +13,7 @@ import { createMemoryApi } from '../../../dev/memory-api/memory-api'
 import { createMemoryStorage } from '../../../dev/stand-ins/memory-storage'
 import { v4 as createUuid } from 'uuid'
 import { getWatchArea } from '../../../src/domain/watches'
-import { serializeSlice } from '../../utils/stored-slices'
+import { serializeSlice } from '../../../test-data/stored-slices'
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME }))
 

@@ -165,3 +165,8 @@ export const buildOwnReport = (
     isMerged,
     place,
 })
+
+export const addStaleIds = <Update extends { staleIds: string[] }>(
+    mapUpdate: Update,
+    ids: string[],
+): Update => ({ ...mapUpdate, staleIds: [...ids, ...mapUpdate.staleIds] })

@@ -46,7 +46,7 @@ const MapScreen: React.FC<TabScreenProps<'Map'>> = ({ navigation }) => {
         initialCamera,
         region,
         handleRegionChange,
-        pauseFollowing,
+        handleTouch,
         moveCamera,
         centerOn,
     } = useMapCamera()
@@ -77,7 +77,7 @@ const MapScreen: React.FC<TabScreenProps<'Map'>> = ({ navigation }) => {
 
     return (
         <View style={styles.screen}>
-            <View style={StyleSheet.absoluteFill} onTouchStart={pauseFollowing}>
+            <View style={StyleSheet.absoluteFill} onTouchStart={handleTouch}>
                 <ThemedMap
                     ref={mapRef}
                     accessibilityLabel="Map"

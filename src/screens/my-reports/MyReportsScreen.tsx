@@ -1,6 +1,7 @@
 import React, { useState } from 'react'
 import { RefreshControl, StyleSheet, View } from 'react-native'
 import AppText from '../../components/atoms/AppText'
+import BlockedBanner from '../../components/organisms/BlockedBanner'
 import DeleteReportDialog from '../../components/organisms/my-reports/DeleteReportDialog'
 import { FlashList } from '@shopify/flash-list'
 import NoticeBanner from '../../components/molecules/NoticeBanner'
@@ -58,7 +59,10 @@ const MyReportsScreen: React.FC<RootScreenProps<'MyReports'>> = ({
                         action={{ label: 'Retry', onPress: refreshData }}
                     />
                 )}
-            {profile.data && <TrustCard trust={profile.data.trust} />}
+            <BlockedBanner />
+            {profile.data && !profile.data.isBlocked && (
+                <TrustCard trust={profile.data.trust} />
+            )}
         </Stack>
     )
     const emptyState = reports ? (

@@ -4,6 +4,9 @@ import OptionGrid, {
 } from '../../components/molecules/OptionGrid'
 import { REPORT_TYPE_LABELS, listOptions } from '../../utils/labels'
 import { StyleSheet, View } from 'react-native'
+import { filtersReset, selectFilters } from '../../store/slices/filters-slice'
+import { useAppDispatch, useAppSelector } from '../../hooks/use-app-store'
+import BlockedBanner from '../../components/organisms/BlockedBanner'
 import DialogModal from '../../components/molecules/DialogModal'
 import PillButton from '../../components/atoms/PillButton'
 import { REPORT_ICONS } from '../../theme/icons'
@@ -14,6 +17,7 @@ import ScreenFrame from '../../components/molecules/ScreenFrame'
 import SubmitFooter from '../../components/organisms/report/SubmitFooter'
 import SuggestPlaceFields from '../../components/organisms/places/SuggestPlaceFields'
 import type { TabScreenProps } from '../../types/navigation'
+import { applyFilters } from '../../domain/filters'
 import { useShowOnMap } from '../../hooks/use-show-on-map'
 import { useToast } from '../../context/toast-context'
 
@@ -36,6 +40,8 @@ const ReportScreen: React.FC<TabScreenProps<'Report'>> = ({
     navigation,
     route,
 }) => {
+    const dispatch = useAppDispatch()
+    const filters = useAppSelector(selectFilters)
     const showOnMap = useShowOnMap()
     const showToast = useToast()
     const {
@@ -49,7 +55,23 @@ const ReportScreen: React.FC<TabScreenProps<'Report'>> = ({
         navigation,
         route,
         onReportSaved: (report, { coordinate }) => {
-            showToast({ message: getSavedMessage(report) })
+            const isFilteredOut =
+                applyFilters(
+                    { places: [], reports: report.mapUpdate.objects },
+                    filters,
+                ).hiddenCount > 0
+            showToast(
+                isFilteredOut
+                    ? {
+                          message:
+                              'Thanks! Your report is live, but your filters hide it.',
+                          action: {
+                              label: 'Reset filters',
+                              onPress: () => dispatch(filtersReset()),
+                          },
+                      }
+                    : { message: getSavedMessage(report) },
+            )
             // A weather report's own position is its cell's center, which can be kilometers from the pin.
             showOnMap((report.type === 'weather' && coordinate) || report)
         },
@@ -82,6 +104,7 @@ const ReportScreen: React.FC<TabScreenProps<'Report'>> = ({
                 />
             }>
             <View ref={contentRef} style={styles.content}>
+                <BlockedBanner />
                 <OptionGrid
                     label="What to report"
                     options={TYPE_OPTIONS}

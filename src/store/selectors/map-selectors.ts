@@ -3,7 +3,9 @@ import { buildMapItems, groupReportsByPlace } from '../../domain/map-items'
 import { calculateBoundingCircle, isInsideShape } from '../../domain/geometry'
 import { selectFeed, selectReports } from './feed-selectors'
 import { selectOrigin, selectScanShape } from './scan-selectors'
+import type { LiveReport } from '../../types/models'
 import type { RootState } from '../store'
+import { SECOND_MS } from '../../domain/time'
 import { buildClusterIndexes } from '../../domain/clustering'
 import { buildRadarSections } from '../../domain/radar-sections'
 import { createSelector } from '@reduxjs/toolkit'
@@ -42,15 +44,21 @@ export const selectLocalWeather = createSelector(
     },
 )
 
-/** The items that the last scan covered, and the player's own. */
+/** reportedAt has whole seconds only. */
+const isOwnReportSince = (report: LiveReport, time: number): boolean =>
+    report.isOwn && Date.parse(report.reportedAt) + SECOND_MS > time
+
+/** The items that the last scan covered, and those that the player has reported since. */
 const selectScannedItems = createSelector(
-    [selectMapItems, (state: RootState) => state.feed.lastScan?.shape],
-    (items, shape) =>
+    [selectMapItems, (state: RootState) => state.feed.lastScan],
+    (items, lastScan) =>
         items.filter(
             item =>
-                !shape ||
-                item.reports.some(report => report.isOwn) ||
-                isInsideShape(item, shape),
+                !lastScan ||
+                isInsideShape(item, lastScan.shape) ||
+                item.reports.some(report =>
+                    isOwnReportSince(report, lastScan.at),
+                ),
         ),
 )
 

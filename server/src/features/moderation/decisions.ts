@@ -20,6 +20,7 @@ import {
     listUnusedSuggestionIds,
 } from '../places/queries.ts'
 import { lockDeviceIfExists, markDeviceBlocked } from '../devices/queries.ts'
+import { addStaleIds } from '../../rules/live-objects.ts'
 import { dismissFlags } from '../flags/queries.ts'
 import { getPlaceScopeKey } from '../../rules/resolve-report.ts'
 import { listPlaceFlags } from '../flags/place-flags.ts'
@@ -89,11 +90,6 @@ const removeSuggestions = async (
     for (const placeId of placeIds) await removePlace(transaction, placeId)
     return placeIds
 }
-
-const addStaleIds = (mapUpdate: MapUpdate, ids: string[]): MapUpdate => ({
-    ...mapUpdate,
-    staleIds: [...ids, ...mapUpdate.staleIds],
-})
 
 const decideReport = async (
     transaction: Transaction,

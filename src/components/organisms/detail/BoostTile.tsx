@@ -18,6 +18,7 @@ const BoostTile: React.FC<BoostTileProps> = ({ spawn }) => {
         spawn,
         useAppSelector(selectWeatherByCell),
     )
+    if (!isBoosted && !condition) return <StatTile label="Boost" value="?" />
     return (
         <StatTile
             label={isBoosted ? 'Boosted' : 'Not boosted'}

@@ -4,7 +4,6 @@ import {
     getCountdown,
     isEstimate,
 } from '../../../utils/describe-timer'
-import AppText from '../../atoms/AppText'
 import ClockText from '../ClockText'
 import type { LiveReport } from '../../../types/models'
 import React from 'react'

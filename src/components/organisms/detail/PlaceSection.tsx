@@ -38,6 +38,8 @@ interface PlaceSectionProps {
     place: Place
     /** The live reports that the sheet does not already show. */
     reports: LiveReport[]
+    /** Without one, the sheet's own "Report wrong" refers to the place. */
+    hasLiveReport: boolean
     onAddReport: (params: ReportParams) => void
 }
 
@@ -49,6 +51,7 @@ const getAddLabel = (type: ReportType, kind: PlaceKind): string => {
 const PlaceSection: React.FC<PlaceSectionProps> = ({
     place,
     reports,
+    hasLiveReport,
     onAddReport,
 }) => {
     const now = useAppSelector(selectEvaluatedAt)
@@ -81,7 +84,7 @@ const PlaceSection: React.FC<PlaceSectionProps> = ({
                         <ReportFeedback report={report} />
                         {!report.isOwn && (
                             <FlagButton
-                                report={report}
+                                target={report}
                                 variant="text"
                                 style={styles.flagButton}
                             />
@@ -100,6 +103,14 @@ const PlaceSection: React.FC<PlaceSectionProps> = ({
                             : 'Confirmed by moderators',
                     }}
                 />
+                {hasLiveReport && (
+                    <FlagButton
+                        target={place}
+                        label="Report this place"
+                        variant="text"
+                        style={styles.flagButton}
+                    />
+                )}
             </Card>
             {addableTypes.length > 0 && (
                 <TitledGroup title="Add a report here">

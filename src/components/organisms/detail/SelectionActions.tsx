@@ -42,9 +42,9 @@ const SelectionActions: React.FC<SelectionActionsProps> = ({
                     style={styles.button}
                 />
             )}
-            {report && !report.isOwn && (
+            {!report?.isOwn && (
                 <FlagButton
-                    report={report}
+                    target={report ?? target}
                     variant="outlined"
                     style={styles.button}
                 />

@@ -93,6 +93,7 @@ const SelectionBody: React.FC<Selection> = ({
                 <PlaceSection
                     place={place}
                     reports={otherReports}
+                    hasLiveReport={report !== undefined}
                     onAddReport={openReportForm}
                 />
             )}

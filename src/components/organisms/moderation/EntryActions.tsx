@@ -20,7 +20,7 @@ const STALE_ENTRY_MESSAGES: Partial<Record<ErrorCode, string>> = {
 }
 
 const BLOCK_MESSAGE =
-    'All their live reports are hidden, and they can no longer report, flag or add places. This can’t be undone.'
+    'All their live reports are hidden, the places they added go unless others have reported there, and they can no longer report, flag or add places. This can’t be undone.'
 
 interface EntryActionsProps {
     entry: QueueEntry

@@ -18,7 +18,7 @@ interface EntryCardProps extends React.PropsWithChildren {
     /** The row of the report or place. */
     header: React.ReactNode
     coordinate: Coordinate
-    /** undefined if the reporter has deleted their data. */
+    /** undefined for a confirmed place, or if the reporter has deleted their data. */
     reporterTrust: number | undefined
     reportedAt: string
     actions: React.ReactNode
@@ -70,10 +70,9 @@ const EntryCard: React.FC<EntryCardProps> = ({
                             : 'shield-check-outline'
                     }
                     text={joinParts(
-                        reporterTrust === undefined
-                            ? 'Reporter unknown'
-                            : `Reporter trust ${reporterTrust}`,
-                        `reported ${age}`,
+                        reporterTrust !== undefined &&
+                            `Reporter trust ${reporterTrust}`,
+                        `${reporterTrust === undefined ? 'Reported' : 'reported'} ${age}`,
                     )}
                 />
                 <View style={styles.actions}>{actions}</View>

@@ -1,5 +1,6 @@
 import EntryActions from './EntryActions'
 import EntryCard from './EntryCard'
+import FlagReasons from './FlagReasons'
 import IconLine from '../../molecules/IconLine'
 import type { PlaceQueueEntry } from '../../../types/models'
 import PlaceRow from '../places/PlaceRow'
@@ -17,20 +18,20 @@ const PlaceEntryCard: React.FC<PlaceEntryCardProps> = ({
     entry,
     onRefresh,
 }) => {
-    const { place, reporterTrust, suggestedAt } = entry
+    const { place, reporterTrust, queuedAt, flags } = entry
     const navigation = useNavigation()
     const origin = useAppSelector(selectOrigin)
     return (
         <EntryCard
-            label={`Suggested place ${place.name}`}
+            label={`${place.isUnconfirmed ? 'Suggested' : 'Flagged'} place ${place.name}`}
             header={<PlaceRow place={place} origin={origin} />}
             coordinate={place}
             reporterTrust={reporterTrust}
-            reportedAt={suggestedAt}
+            reportedAt={queuedAt}
             actions={
                 <EntryActions
                     entry={entry}
-                    keepLabel="Confirm"
+                    keepLabel={place.isUnconfirmed ? 'Confirm' : 'Keep'}
                     hideLabel="Remove"
                     isBlockable={reporterTrust !== undefined}
                     onCorrect={() =>
@@ -42,8 +43,9 @@ const PlaceEntryCard: React.FC<PlaceEntryCardProps> = ({
             {/* The row truncates a long name, and a moderator has to read all of it. */}
             <IconLine
                 icon="map-marker-plus-outline"
-                text={`A player added “${place.name}”`}
+                text={`${place.isUnconfirmed ? 'A player added' : 'Listed as'} “${place.name}”`}
             />
+            <FlagReasons flags={flags} />
         </EntryCard>
     )
 }

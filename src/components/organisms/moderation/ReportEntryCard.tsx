@@ -5,6 +5,7 @@ import {
 } from '../../../utils/format'
 import EntryActions from './EntryActions'
 import EntryCard from './EntryCard'
+import FlagReasons from './FlagReasons'
 import IconLine from '../../molecules/IconLine'
 import type { QueueView } from '../../../services/network/moderation'
 import { REPORT_TYPE_LABELS } from '../../../utils/labels'
@@ -12,7 +13,6 @@ import React from 'react'
 import type { ReportQueueEntry } from '../../../types/models'
 import ReportRow from './ReportRow'
 import { calculateDistanceM } from '../../../domain/geometry'
-import { formatFlagReasons } from '../../../utils/describe-queue-entry'
 import { getReportTitle } from '../../../utils/describe-report'
 import { selectOrigin } from '../../../store/selectors/scan-selectors'
 import { selectUnits } from '../../../store/slices/settings-slice'
@@ -64,14 +64,7 @@ const ReportEntryCard: React.FC<ReportEntryCardProps> = ({
                     text="Hidden automatically by its flags"
                 />
             )}
-            {formatFlagReasons(flags).map(reason => (
-                <IconLine
-                    key={reason}
-                    icon="flag"
-                    color="error"
-                    text={reason}
-                />
-            ))}
+            <FlagReasons flags={flags} />
             <IconLine
                 icon="map-marker-outline"
                 text={joinParts(

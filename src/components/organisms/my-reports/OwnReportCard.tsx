@@ -90,7 +90,8 @@ const OwnReportCard: React.FC<OwnReportCardProps> = ({
                     variant="secondary"
                     color="textMuted"
                     style={styles.note}>
-                    It was flagged as wrong, so other players no longer see it.
+                    Flags or a moderator hid it, so other players no longer see
+                    it.
                 </AppText>
             )}
             <Stack isRow gap={0} style={styles.footer}>

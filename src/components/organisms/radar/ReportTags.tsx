@@ -16,6 +16,9 @@ const ReportTags: React.FC<ReportTagsProps> = ({ report }) => {
         report.type === 'spawn'
             ? getHighlights(report)
             : ({} as Partial<ReturnType<typeof getHighlights>>)
+    const hasLeagueFilter = useAppSelector(
+        state => state.filters.league !== null,
+    )
     const doubtLabel = getDoubtLabel(report)
     return (
         <>
@@ -23,7 +26,7 @@ const ReportTags: React.FC<ReportTagsProps> = ({ report }) => {
                 <Tag label={RAID_TIER_BADGES[report.tier]} />
             )}
             {isPerfect && <Tag label="100%" />}
-            {bestRank && !isPerfect && (
+            {bestRank && (!isPerfect || hasLeagueFilter) && (
                 <Tag
                     label={`${bestRank.evolutionName ?? ''} #${bestRank.rank}`.trim()}
                     color="info"

@@ -1,0 +1,5 @@
+import type { AxiosInstance } from 'axios'
+
+export const checkHealth = async (api: AxiosInstance): Promise<void> => {
+    await api.get('/health')
+}
