@@ -80,12 +80,10 @@ export const setUpTestServer = () => {
         addReport: input => server.createDevice().addReport(input),
 
         reportAtNewPlace: async (kind, input) =>
-            server
-                .createDevice()
-                .report({
-                    ...input,
-                    placeId: (await server.addPlace({ kind })).id,
-                }),
+            server.createDevice().report({
+                ...input,
+                placeId: (await server.addPlace({ kind })).id,
+            }),
 
         /** Returns what a new device sees. */
         scan: (center?, radius?) =>
