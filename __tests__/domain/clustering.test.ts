@@ -45,6 +45,19 @@ describe('getVisibleMarkers', () => {
         )
     })
 
+    it('omits idle places while spawns crowd the view', () => {
+        const grid = Array.from({ length: 144 }, (_, index) =>
+            moveFromOrigin(
+                ((index % 18) - 9) * 60,
+                (Math.floor(index / 18) - 4) * 60,
+            ),
+        )
+
+        const { items } = getMarkersAtZoom(buildIndexes(grid, [ORIGIN]), 16)
+
+        expect(items.filter(item => item.place)).toEqual([])
+    })
+
     it('does not cluster a spawn with the stop beside it', () => {
         expect(
             getMarkersAtZoom(buildIndexes([ORIGIN], [moveFromOrigin(5)]), 16)

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest'
+import { isDatabaseUnavailable } from '../src/database/errors.ts'
 import { runTransaction } from '../src/database/pool.ts'
 import { setUpTestServer } from './utils/test-server.ts'
 
@@ -17,4 +18,12 @@ it('prepares a parameterized statement once per connection', async () => {
     })
 
     expect(rows).toEqual([{ executionCount: 2 }])
+})
+
+it('gives up on a database that does not answer and reports it as unavailable', async () => {
+    const error = await server.pool
+        .query('SET statement_timeout = 0; SELECT pg_sleep(20)')
+        .catch(cause => cause)
+
+    expect(isDatabaseUnavailable(error)).toBe(true)
 })

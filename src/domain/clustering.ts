@@ -8,7 +8,7 @@ import { calculateMetersPerPoint } from './map-camera'
 export const MAX_MARKER_COUNT = 140
 const MAX_ACTIVE_MARKER_COUNT = 100
 const MAX_CLUSTER_ZOOM = 19
-/** Below this zoom, idle places are drawn only if nothing active is in view. */
+/** Below this zoom, or in a crowded view, idle places are drawn only if nothing active is in view. */
 const MIN_IDLE_ZOOM = 14.5
 /** Markers this far outside the region, as a fraction of its size, are mounted for the next pan. */
 const REGION_MARGIN = 0.15
@@ -104,12 +104,12 @@ const expandCluster = (
     return zoom <= MAX_CLUSTER_ZOOM ? { zoom } : { items }
 }
 
-/** Uses the clusters of lower zoom levels until at most maxCount markers remain. */
+/** Uses the clusters of lower zoom levels, and sets isCrowded, if there are more than maxCount markers. */
 const queryIndex = (
     index: ClusterIndex,
     region: MapRegion,
     maxCount: number,
-): VisibleMarkers => {
+): VisibleMarkers & { isCrowded?: boolean } => {
     const { west, south, east, north } = region.bounds
     const lonMargin = (east - west) * REGION_MARGIN
     const latMargin = (north - south) * REGION_MARGIN
@@ -129,7 +129,10 @@ const queryIndex = (
             level,
         )
     if (features.length > maxCount && level > 0)
-        return queryIndex(index, { ...region, zoom: level - 1 }, maxCount)
+        return {
+            ...queryIndex(index, { ...region, zoom: level - 1 }, maxCount),
+            isCrowded: true,
+        }
 
     const markers: VisibleMarkers = { items: [], clusters: [] }
     for (const { properties, geometry } of features) {
@@ -163,8 +166,9 @@ export const getVisibleMarkers = (
 ): VisibleMarkers => {
     const active = queryIndex(indexes.active, region, MAX_ACTIVE_MARKER_COUNT)
     const activeCount = active.items.length + active.clusters.length
+    const hasRoomForIdle = !active.isCrowded && region.zoom >= MIN_IDLE_ZOOM
     const idle =
-        activeCount === 0 || region.zoom >= MIN_IDLE_ZOOM
+        activeCount === 0 || hasRoomForIdle
             ? queryIndex(indexes.idle, region, MAX_MARKER_COUNT - activeCount)
             : { items: [], clusters: [] }
     return {

@@ -15,7 +15,7 @@ const SOCKET_ERROR_CODES = [
 ]
 /** pg raises these errors without a code. */
 const CONNECTION_MESSAGE_PATTERN =
-    /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/
+    /^Connection terminated|^Query read timeout|^timeout exceeded when trying to connect|is not queryable$/
 
 export const isDatabaseUnavailable = (
     error: Error & { code?: string },

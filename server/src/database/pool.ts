@@ -10,6 +10,7 @@ export type Transaction = pg.PoolClient
 const POOL_SIZE = 10
 const CONNECTION_TIMEOUT_MS = 2000
 const STATEMENT_TIMEOUT_MS = 5000
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000
 const MAX_TRANSACTION_ATTEMPTS = 3
 
 /** A lost connection also rejects its pending query, which is where the error is handled. */
@@ -22,6 +23,10 @@ export const createPool = (connectionString: string): pg.Pool => {
         max: POOL_SIZE,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         statement_timeout: STATEMENT_TIMEOUT_MS,
+        // PostgreSQL enforces statement_timeout, so a frozen or unreachable database needs this one too.
+        query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+        // Releases the locks of a frozen server process.
+        idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
         // JIT compilation takes longer than any statement of this server.
         options: '-c jit=off',
     })
