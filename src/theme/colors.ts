@@ -41,6 +41,7 @@ export const MARKER_COLORS = {
     glyph: '#1A1A1A',
     border: '#FFFFFF',
     label: '#1A1A1AE6',
+    shadow: '#00000059',
     brand: '#FFD600',
     position: '#2F8CFF',
     lowTrust: '#9A9DA3',

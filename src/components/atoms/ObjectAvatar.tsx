@@ -36,7 +36,11 @@ const ObjectAvatar: React.FC<ObjectAvatarProps> = ({
 
 const styles = StyleSheet.create({
     avatar: { alignItems: 'center', justifyContent: 'center' },
-    border: { borderWidth: 2, borderColor: MARKER_COLORS.border },
+    border: {
+        borderWidth: 2,
+        borderColor: MARKER_COLORS.border,
+        boxShadow: `0 1px 2px ${MARKER_COLORS.shadow}`,
+    },
 })
 
 export default ObjectAvatar

@@ -26,7 +26,8 @@ import { settingsChanged } from '../../../store/slices/settings-slice'
 import { useIsScanning } from '../../../hooks/use-scan'
 import { useWindowDimensions } from 'react-native'
 
-const MAX_BLIPS_PER_SECTION = 20
+/** A longer section is sampled evenly, so that the scope shows its whole range. */
+const MAX_BLIPS_PER_SECTION = 30
 const MAX_SCOPE_SIZE = 116
 
 const buildBlips = (
@@ -36,7 +37,14 @@ const buildBlips = (
 ): Blip[] => {
     const { center, radiusM } = calculateBoundingCircle(shape)
     return sections
-        .flatMap(section => section.entries.slice(0, MAX_BLIPS_PER_SECTION))
+        .flatMap(({ entries }) =>
+            entries.filter(
+                (_, index) =>
+                    index %
+                        Math.ceil(entries.length / MAX_BLIPS_PER_SECTION) ===
+                    0,
+            ),
+        )
         .map(entry => {
             const { eastM, northM } = calculateOffset(center, entry)
             return {
