@@ -9,6 +9,7 @@ const VIEWPORTS = [
 export default {
     ...baseConfig,
     testDir: '.',
+    globalSetup: './advance-to-next-hour.ts',
     testMatch: '*.capture.ts',
     outputDir: '../../test-results',
     timeout: 600_000,
