@@ -1,4 +1,8 @@
-import { ApiDevice, formatServerTime } from './support/api-device'
+import {
+    ApiDevice,
+    formatServerTime,
+    getSecondsUntilNextHour,
+} from './support/api-device'
 import { expect, test } from './support/fixtures'
 import { getCellCenter, getCellToken } from '../src/domain/s2-cells'
 
@@ -11,9 +15,7 @@ test('reported rain boosts the water spawn of its cell and not the fire spawn', 
 }) => {
     const position = getCellCenter(getCellToken(origin, 10))
     const phone = await launchPhone({ phoneState: { position } })
-    // Weather ends on the hour, so the test starts at the beginning of one.
-    const secondOfHour = (Date.parse(await formatServerTime(0)) / 1000) % 3600
-    await phone.advanceClock(Math.ceil(3600 - secondOfHour))
+    await phone.advanceClock(await getSecondsUntilNextHour())
     for (const [speciesId, latOffset] of [
         [MUDKIP_ID, 0.001],
         [CHARMANDER_ID, -0.001],

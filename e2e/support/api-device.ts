@@ -30,3 +30,7 @@ export const formatServerTime = async minutes => {
         Date.parse(headers['x-server-time']) + minutes * 60_000,
     ).toISOString()
 }
+
+/** Weather ends on the hour, so a test that needs it first advances the clock by this much. */
+export const getSecondsUntilNextHour = async () =>
+    Math.ceil(3600 - ((Date.parse(await formatServerTime(0)) / 1000) % 3600))
