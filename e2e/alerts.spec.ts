@@ -2,6 +2,7 @@ import { ApiDevice, formatServerTime } from './support/api-device'
 import { expect, test } from './support/fixtures'
 import { openSettings, readStorage } from './support/settings'
 import { API_URL } from './support/environment'
+import { PERFECT_IVS } from './support/contract-fixtures'
 import { applyOffset } from '../src/domain/geometry'
 import axios from 'axios'
 import { collectAlertsInBackground } from '../src/services/data/collect-alerts'
@@ -11,7 +12,6 @@ import { randomUUID } from 'node:crypto'
 import { serializeSlice } from '../test-data/stored-slices'
 
 const DRATINI_ID = 147
-const PERFECT_IVS = { ivAtk: 15, ivDef: 15, ivSta: 15 }
 /** Exceeds the interval at which the open app collects alerts. */
 const COLLECTION_TIMEOUT_MS = 45_000
 

@@ -8,8 +8,11 @@ const CONFIRMABLE_TYPES: ReportType[] = ['spawn', 'raid', 'quest', 'invasion']
 export const isConfirmable = ({ type, isOwn }: LiveReport): boolean =>
     CONFIRMABLE_TYPES.includes(type) && !isOwn
 
+export const isLowTrustScore = (trust: number): boolean =>
+    trust < LOW_TRUST_THRESHOLD
+
 export const isLowTrust = ({ reporterTrust }: LiveReport): boolean =>
-    reporterTrust < LOW_TRUST_THRESHOLD
+    isLowTrustScore(reporterTrust)
 
 export const isProbablyGone = ({
     goneCount = 0,

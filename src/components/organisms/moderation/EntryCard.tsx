@@ -4,13 +4,13 @@ import { formatAge, joinParts } from '../../../utils/format'
 import Card from '../../atoms/Card'
 import type { Coordinate } from '../../../types/models'
 import IconLine from '../../molecules/IconLine'
-import { LOW_TRUST_THRESHOLD } from '../../../domain/trust'
 import PinMarker from '../map/PinMarker'
 import { RADIUS } from '../../../theme/metrics'
 import RoundButton from '../../atoms/RoundButton'
 import { STREET_ZOOM } from '../../../domain/map-camera'
 import Stack from '../../atoms/Stack'
 import ThemedMap from '../map/ThemedMap'
+import { isLowTrustScore } from '../../../domain/trust'
 import { useClockValue } from '../../../hooks/use-clock-value'
 
 interface EntryCardProps extends React.PropsWithChildren {
@@ -36,7 +36,8 @@ const EntryCard: React.FC<EntryCardProps> = ({
 }) => {
     const [isMapOpen, setIsMapOpen] = useState(false)
     const age = useClockValue(now => formatAge(now - Date.parse(reportedAt)))
-    const isTrustLow = (reporterTrust ?? Infinity) < LOW_TRUST_THRESHOLD
+    const isTrustLow =
+        reporterTrust !== undefined && isLowTrustScore(reporterTrust)
     return (
         <Card isFlush role="group" aria-label={label}>
             <Stack isRow gap={0} style={styles.header}>

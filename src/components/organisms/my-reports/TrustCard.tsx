@@ -1,8 +1,8 @@
+import { LOW_TRUST_THRESHOLD, isLowTrustScore } from '../../../domain/trust'
 import React, { useState } from 'react'
 import AppText from '../../atoms/AppText'
 import Card from '../../atoms/Card'
 import Icon from '../../atoms/Icon'
-import { LOW_TRUST_THRESHOLD } from '../../../domain/trust'
 import Stack from '../../atoms/Stack'
 import { TOUCH_TARGET } from '../../../theme/metrics'
 import Touchable from '../../atoms/Touchable'
@@ -41,7 +41,7 @@ const TrustCard: React.FC<TrustCardProps> = ({ trust }) => {
             <View style={styles.track}>
                 <View style={[styles.fill, { width: `${trust}%` }]} />
             </View>
-            {trust < LOW_TRUST_THRESHOLD && (
+            {isLowTrustScore(trust) && (
                 <AppText variant="secondary" color="error">
                     Your reports show in grey until your trust is back at{' '}
                     {LOW_TRUST_THRESHOLD}.
